@@ -1,0 +1,61 @@
+import { useRef, useSyncExternalStore, type RefObject } from "react";
+import {
+  Keyboard,
+  Platform,
+  TextInput,
+  type ScrollView,
+  type ScrollViewProps,
+} from "react-native";
+
+/** Room kept around a focused field for its label above and its error below. */
+const fieldMargin = 40;
+
+function watchKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener("keyboardDidShow", onChange),
+    Keyboard.addListener("keyboardDidHide", onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useKeyboardOpen(): boolean {
+  return useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+}
+
+/** Props for a ScrollView that holds fields: the focused one stays in sight when the keyboard takes its room. */
+export function useFormScroll(): ScrollViewProps & {
+  ref: RefObject<ScrollView | null>;
+} {
+  const ref = useRef<ScrollView>(null);
+  const offset = useRef(0);
+
+  function revealFocusedField(): void {
+    ref.current
+      ?.getNativeScrollRef()
+      ?.measureInWindow((_x, top, _width, height) => {
+        TextInput.State.currentlyFocusedInput()?.measureInWindow(
+          (_left, fieldTop, _fieldWidth, fieldHeight) => {
+            const hidden =
+              fieldTop + fieldHeight + fieldMargin - (top + height);
+            if (hidden > 0)
+              ref.current?.scrollTo({ y: offset.current + hidden });
+          },
+        );
+      });
+  }
+
+  // Browsers scroll to the focused field themselves.
+  if (Platform.OS === "web")
+    return { ref, keyboardShouldPersistTaps: "handled" };
+
+  return {
+    ref,
+    keyboardShouldPersistTaps: "handled",
+    scrollEventThrottle: 32,
+    onScroll: (event) => {
+      offset.current = event.nativeEvent.contentOffset.y;
+    },
+    onLayout: revealFocusedField,
+    onFocus: revealFocusedField,
+  };
+}

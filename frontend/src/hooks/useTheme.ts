@@ -1,0 +1,31 @@
+import { useColorScheme } from "react-native";
+import { metrics, type Metrics } from "@/constants/metrics";
+import { palette, type Palette, type ThemeName } from "@/constants/palette";
+import { useDensity } from "@/hooks/useDensity";
+import { usePreferences } from "@/stores/preferences";
+
+/** Follows the device unless Settings says otherwise. */
+export function useThemeName(): ThemeName {
+  const device = useColorScheme() === "dark" ? "night" : "day";
+  const chosen = usePreferences((preferences) => preferences.theme);
+  return chosen === "system" ? device : chosen;
+}
+
+export function usePalette(): Palette {
+  return palette[useThemeName()];
+}
+
+/** Makes a hook for a style sheet that is built once for each theme and density. */
+export function themedStyles<Styles>(
+  build: (colors: Palette, sizes: Metrics) => Styles,
+): () => Styles {
+  const sheets = new Map<string, Styles>();
+  return function useStyles() {
+    const theme = useThemeName();
+    const density = useDensity();
+    const key = `${theme} ${density}`;
+    const sheet = sheets.get(key) ?? build(palette[theme], metrics[density]);
+    sheets.set(key, sheet);
+    return sheet;
+  };
+}
