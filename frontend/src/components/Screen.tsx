@@ -15,6 +15,7 @@ import {
   ScreenHeader,
   type ScreenHeaderProps,
 } from "@/components/ScreenHeader";
+import { InOverlay } from "@/components/Overlay";
 import { columnWidth, space } from "@/constants/metrics";
 import { useFormScroll, useKeyboardOpen } from "@/hooks/useKeyboard";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
@@ -50,7 +51,8 @@ export function Screen({
   const formScroll = useFormScroll();
   const refresh = useSingleFlight();
   const keyboardOpen = useKeyboardOpen();
-  const aboveTabBar = useContext(NavigationContext)?.getState()?.type === "tab";
+  const isTab = useContext(NavigationContext)?.getState()?.type === "tab";
+  const aboveTabBar = !useContext(InOverlay) && isTab;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

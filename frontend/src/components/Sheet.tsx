@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
@@ -11,6 +10,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { Entrance } from "@/components/Entrance";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
+import { Overlay } from "@/components/Overlay";
 import { Txt } from "@/components/Txt";
 import { columnWidth, radius, space } from "@/constants/metrics";
 import { useDensity } from "@/hooks/useDensity";
@@ -56,14 +56,7 @@ function OpenSheet({
   const buttons = [styles.footer, desk && styles.footerRow];
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Overlay label={title} onClose={close}>
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
@@ -131,7 +124,7 @@ function OpenSheet({
           ) : null}
         </Entrance>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

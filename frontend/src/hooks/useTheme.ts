@@ -1,14 +1,18 @@
+import { createContext, useContext } from "react";
 import { useColorScheme } from "react-native";
 import { metrics, type Metrics } from "@/constants/metrics";
 import { palette, type Palette, type ThemeName } from "@/constants/palette";
 import { useDensity } from "@/hooks/useDensity";
 import { usePreferences } from "@/stores/preferences";
 
+/** Holds what is inside it to one theme, as the scanner is always dark. */
+export const FixedTheme = createContext<ThemeName | null>(null);
+
 /** Follows the device unless Settings says otherwise. */
 export function useThemeName(): ThemeName {
   const device = useColorScheme() === "dark" ? "night" : "day";
   const chosen = usePreferences((preferences) => preferences.theme);
-  return chosen === "system" ? device : chosen;
+  return useContext(FixedTheme) ?? (chosen === "system" ? device : chosen);
 }
 
 export function usePalette(): Palette {

@@ -1,0 +1,98 @@
+import type { ExpoConfig } from "expo/config";
+
+// Expo reads this file without the bundler, so these repeat the palette. A test holds them to it.
+const brand = "#FF9470";
+const dayPage = "#FFF8F3";
+const nightPage = "#17110E";
+
+const { MILKSHED_SERVER_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
+  process.env;
+
+/** Firebase's plug-ins cannot build without the dairy's own Google services file. */
+const crashReports =
+  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+    ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
+    : [];
+
+const config: ExpoConfig = {
+  name: "Milkshed",
+  slug: "milkshed",
+  scheme: "milkshed",
+  version: "1.0.0",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  extra: { serverUrl: MILKSHED_SERVER_URL },
+  ios: {
+    bundleIdentifier: "com.milkshed.hauler",
+    supportsTablet: true,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: "com.milkshed.hauler",
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: brand,
+    },
+    // A restored backup would bring an old queue and shift to another phone.
+    allowBackup: false,
+    // Libraries and the project template ask for these, and Milkshed uses none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 112,
+        backgroundColor: dayPage,
+        dark: { image: "./assets/splash.png", backgroundColor: nightPage },
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission:
+          "Milkshed uses the camera to scan the labels on tanks, sample vials, trucks and plants.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Milkshed puts your position on each pickup ticket and shows how far the next farm is.",
+        locationAlwaysAndWhenInUsePermission:
+          "While you are on shift, Milkshed shows dispatch where your truck is, even with the screen off. It stops when you end your shift.",
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/notification-icon.png",
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: brand },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-sqlite",
+    // Firebase's iOS libraries are linked with or without its plug-ins, and need dynamic frameworks.
+    ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+    ...crashReports,
+  ],
+};
+
+export default config;

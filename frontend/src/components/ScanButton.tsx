@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+import { CodeReader } from "@/components/CodeReader";
+import { IconButton } from "@/components/IconButton";
+
+interface ScanButtonProps {
+  /** The button's name and the reader's title, such as "Scan truck". */
+  label: string;
+  hint: string;
+  onCode: (code: string) => void;
+  disabled?: boolean;
+}
+
+/** The coral square beside a field, with the reader that it opens. */
+export function ScanButton({
+  label,
+  hint,
+  onCode,
+  disabled,
+}: ScanButtonProps): ReactElement {
+  const [reading, setReading] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="primary"
+        icon="barcode-outline"
+        label={label}
+        disabled={disabled}
+        onPress={() => {
+          Keyboard.dismiss();
+          setReading(true);
+        }}
+      />
+      <CodeReader
+        visible={reading}
+        title={label}
+        hint={hint}
+        onClose={() => setReading(false)}
+        onCode={(code) => {
+          setReading(false);
+          onCode(code);
+        }}
+      />
+    </>
+  );
+}
