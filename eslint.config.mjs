@@ -38,7 +38,7 @@ export default defineConfig([
   ]),
   expo,
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     rules: {
       ...Object.assign(
         {},
