@@ -35,6 +35,7 @@ export const refusals = {
   parent_dismissed: [422, "This belongs to an item that the office dismissed."],
   changed_meanwhile: [422, "The office changed this first."],
   stale_version: [409, "Someone else changed this first. Look at it again."],
+  handed_over: [422, "This was left on a phone and handed to the office."],
   not_held: [409, "This item has already been settled."],
   others_waiting: [422, "Settle the items that wait on this one first."],
 

@@ -10,6 +10,14 @@ export const dairySchema = z.object({
 });
 export type Dairy = z.infer<typeof dairySchema>;
 
+/** What stands until an admin sets the dairy up. */
+export const unsetDairy: Dairy = {
+  name: "Our dairy",
+  timeZone: "America/Chicago",
+  temperatureUnit: "C",
+  distanceUnit: "mi",
+};
+
 const master = z.object({ id: value.id, active: z.boolean() });
 
 export const producerSchema = master.extend({

@@ -32,6 +32,7 @@ export const changeActions = [
   "edited",
   "voided",
   "released",
+  "dismissed",
   "approved",
   "rejected",
   "closed",

@@ -1,0 +1,6 @@
+import { bigint, pgTable, text } from "drizzle-orm/pg-core";
+
+export const counters = pgTable("counters", {
+  feed: text().primaryKey(),
+  stamp: bigint({ mode: "number" }).notNull(),
+});

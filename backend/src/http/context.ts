@@ -1,0 +1,38 @@
+import type { Readable } from "node:stream";
+import type {
+  Endpoint,
+  ParsedOf,
+  ReplyOf,
+} from "@milkshed/domain/endpoints/endpoint";
+import type { Role } from "@milkshed/domain/records/user";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import type { Publish } from "../realtime/publisher";
+import type { Services } from "../services";
+
+/** The signed-in user behind a request. */
+export interface Actor {
+  id: string;
+  role: Role;
+}
+
+export type Call<E extends Endpoint> = ParsedOf<E> & {
+  actor: E["access"] extends "public" ? null : Actor;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export type Handler<E extends Endpoint> = (
+  call: Call<E>,
+) => Promise<E["reply"] extends "csv" ? Readable | string : ReplyOf<E>>;
+
+/** Serves an endpoint. Its role and input are checked before the handler runs; ownership is the handler's job. */
+export type Serve = <E extends Endpoint>(
+  endpoint: E,
+  handler: Handler<E>,
+) => void;
+
+/** What each subject's routes are built from. */
+export interface Context extends Services {
+  serve: Serve;
+  publish: Publish;
+}

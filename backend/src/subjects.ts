@@ -1,0 +1,4 @@
+import type { Context } from "./http/context";
+
+/** Each subject of the API, as the function that serves its endpoints. */
+export const subjects: ((context: Context) => void)[] = [];
