@@ -1,4 +1,5 @@
+import { serveMessages } from "./messages/routes";
 import type { Context } from "./http/context";
 
 /** Each subject of the API, as the function that serves its endpoints. */
-export const subjects: ((context: Context) => void)[] = [];
+export const subjects: ((context: Context) => void)[] = [serveMessages];

@@ -62,6 +62,9 @@ export const refusals = {
   over_capacity: [422, "This is over the truck's capacity."],
   already_voided: [422, "This has been voided and cannot be changed."],
 
+  // Messages
+  nobody_on_shift: [422, "Nobody is on shift right now."],
+
   // Export
   nothing_to_export: [422, "No approved tickets are waiting in these dates."],
   export_running: [409, "Another export is running. Wait for it to finish."],
