@@ -81,7 +81,11 @@ export const tanks = pgTable(
     name: text().notNull(),
     stickUnit: text({ enum: stickUnits }).notNull().default("number"),
     maxLbs: integer(),
+    /** False while `maxLbs` follows the chart's last row. */
+    maxLbsByHand: boolean().notNull().default(false),
     chartId: uuid().references((): AnyPgColumn => charts.id),
+    /** Lets the feed size a page without reading its charts. */
+    chartRowCount: integer().notNull().default(0),
   },
   (t) => [
     uniqueIndex("tanks_barcode").on(t.barcodeKey),
