@@ -5,12 +5,12 @@ const brand = "#FF9470";
 const dayPage = "#FFF8F3";
 const nightPage = "#17110E";
 
-const { MILKSHED_SERVER_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
-  process.env;
+const androidServices = process.env.GOOGLE_SERVICES_JSON;
+const iosServices = process.env.GOOGLE_SERVICES_PLIST;
 
 /** Firebase's plug-ins cannot build without the dairy's own Google services file. */
 const crashReports =
-  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+  androidServices || iosServices
     ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
     : [];
 
@@ -20,17 +20,20 @@ const config: ExpoConfig = {
   scheme: "milkshed",
   version: "1.0.0",
   icon: "./assets/icon.png",
+  primaryColor: brand,
   userInterfaceStyle: "automatic",
-  extra: { serverUrl: MILKSHED_SERVER_URL },
+  extra: { serverUrl: process.env.MILKSHED_SERVER_URL },
   ios: {
     bundleIdentifier: "com.milkshed.hauler",
     supportsTablet: true,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: iosServices,
     config: { usesNonExemptEncryption: false },
+    // HTTPS only, except to a server on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {
     package: "com.milkshed.hauler",
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: androidServices,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
