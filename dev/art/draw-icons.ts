@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { chromium } from "@playwright/test";
 import { palette } from "../../frontend/src/constants/palette";
+import { chromiumOptions } from "../chromium";
 
 interface Picture {
   size: number;
@@ -32,15 +33,7 @@ const pictures: Record<string, Picture> = {
 
 async function drawIcons(): Promise<void> {
   const mark = await readFile(new URL("mark.svg", import.meta.url), "utf8");
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH,
-    args: [
-      "--disable-background-networking",
-      "--disable-component-update",
-      "--disable-sync",
-      "--disable-quic",
-    ],
-  });
+  const browser = await chromium.launch(chromiumOptions());
   try {
     const page = await browser.newPage();
     for (const [name, { size, css = "", opaque }] of Object.entries(pictures)) {

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
-import { Notice } from "@/components/Notice";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 
-export interface ConfirmSheetProps extends Omit<SheetProps, "footer"> {
+export interface ConfirmSheetProps extends Omit<
+  SheetProps,
+  "footer" | "error"
+> {
   body?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   /** A red button, for what cannot be undone. */
   danger?: boolean;
   /** The caller hides the sheet when this succeeds. If it throws, the sheet shows the error's message. */
@@ -39,26 +40,19 @@ function Question({
   return (
     <Sheet
       {...sheet}
+      error={failure}
+      cancelLabel={cancelLabel}
       footer={
-        <>
-          <ActionButton
-            label={confirmLabel}
-            variant={danger ? "danger" : "primary"}
-            busy={running}
-            onPress={confirm}
-          />
-          <ActionButton
-            label={cancelLabel}
-            variant="outline"
-            disabled={running}
-            onPress={sheet.onClose}
-          />
-        </>
+        <ActionButton
+          label={confirmLabel}
+          variant={danger ? "danger" : "primary"}
+          busy={running}
+          onPress={confirm}
+        />
       }
     >
       {body ? <Txt tone="soft">{body}</Txt> : null}
       {children}
-      {failure ? <Notice tone="danger" title={failure} /> : null}
     </Sheet>
   );
 }

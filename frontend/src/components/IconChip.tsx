@@ -28,6 +28,7 @@ export function IconChip({
         styles.chip,
         {
           minWidth: size,
+          maxWidth: size * 2,
           height: size,
           borderRadius: size * 0.3,
           backgroundColor: colors[fill],

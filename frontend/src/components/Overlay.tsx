@@ -1,5 +1,12 @@
-import { createContext, type ReactElement, type ReactNode } from "react";
-import { Modal } from "react-native";
+import {
+  createContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { Modal, Platform, StyleSheet, View } from "react-native";
+import { ToastHost } from "@/components/ToastHost";
 
 export const InOverlay = createContext(false);
 
@@ -11,12 +18,31 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** A browser would drop the focus when a dialog with an auto-focused field closes. */
+function useFocusReturn(): void {
+  const [opener] = useState(() =>
+    Platform.OS === "web" ? document.activeElement : null,
+  );
+  useEffect(
+    () => () => {
+      if (
+        opener &&
+        opener instanceof HTMLElement &&
+        document.activeElement === document.body
+      )
+        opener.focus();
+    },
+    [opener],
+  );
+}
+
 /** A dialog over the whole window, system bars included. It has no animation, so that iOS can swap one for another. */
 export function Overlay({
   label,
   onClose,
   children,
 }: OverlayProps): ReactElement {
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -26,7 +52,13 @@ export function Overlay({
       aria-label={label}
       onRequestClose={onClose}
     >
-      <InOverlay value>{children}</InOverlay>
+      {/* A field in here must not scroll the form that lies underneath. */}
+      <View style={styles.window} onFocus={(event) => event.stopPropagation()}>
+        <InOverlay value>{children}</InOverlay>
+        <ToastHost />
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ window: { flex: 1 } });

@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from "@milkshed/domain/values";
 import { useState, type ReactElement } from "react";
 import {
   ConfirmSheet,
@@ -22,7 +23,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement | null {
 function ReasonForm({
   label = "Reason",
   placeholder,
-  maxLength = 500,
+  maxLength = MAX_NOTE_LENGTH,
   onSubmit,
   dirty,
   children,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { CodeReader } from "@/components/CodeReader";
 import { IconButton } from "@/components/IconButton";
@@ -19,6 +19,14 @@ export function ScanButton({
   disabled,
 }: ScanButtonProps): ReactElement {
   const [reading, setReading] = useState(false);
+
+  // The code is handed over once the reader has gone, so that the caller can focus the next field.
+  const [scan, setScan] = useState<{ code: string } | null>(null);
+  const report = useEffectEvent(onCode);
+  useEffect(() => {
+    if (scan) report(scan.code);
+  }, [scan]);
+
   return (
     <>
       <IconButton
@@ -38,7 +46,7 @@ export function ScanButton({
         onClose={() => setReading(false)}
         onCode={(code) => {
           setReading(false);
-          onCode(code);
+          setScan({ code });
         }}
       />
     </>

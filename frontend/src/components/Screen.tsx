@@ -52,7 +52,8 @@ export function Screen({
   const refresh = useSingleFlight();
   const keyboardOpen = useKeyboardOpen();
   const isTab = useContext(NavigationContext)?.getState()?.type === "tab";
-  const aboveTabBar = !useContext(InOverlay) && isTab;
+  const inOverlay = useContext(InOverlay);
+  const aboveTabBar = isTab && !inOverlay;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -63,7 +64,10 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View role="main" style={[styles.fill, safeArea]}>
+      <View
+        role={inOverlay ? undefined : "main"}
+        style={[styles.fill, safeArea]}
+      >
         <View style={[styles.column, styles.top]}>
           {title ? <ScreenHeader title={title} {...header} /> : null}
           {banner}

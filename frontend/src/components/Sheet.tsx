@@ -27,6 +27,10 @@ export interface SheetProps {
   dirty?: boolean;
   /** Buttons that stay in sight, the main one first: stacked on a phone, in a row from the right at a desk. */
   footer?: ReactNode;
+  /** Adds a button after the footer's that closes the sheet, asking first if it is dirty. */
+  cancelLabel?: string;
+  /** Why the save failed. It stays in sight above the buttons. */
+  error?: string | null;
   /** The dialog's width at a desk. */
   width?: number;
   children?: ReactNode;
@@ -43,6 +47,8 @@ function OpenSheet({
   onClose,
   dirty,
   footer,
+  cancelLabel,
+  error,
   width = 480,
   children,
 }: SheetProps): ReactElement {
@@ -100,6 +106,9 @@ function OpenSheet({
           >
             {children}
           </ScrollView>
+          {error && !asking ? (
+            <Notice tone="danger" title={error} style={styles.footer} />
+          ) : null}
           {asking ? (
             <>
               <Notice
@@ -109,18 +118,28 @@ function OpenSheet({
               />
               <View style={buttons}>
                 <ActionButton
-                  label="Keep editing"
-                  onPress={() => setAsking(false)}
-                />
-                <ActionButton
                   label="Discard"
                   variant="outline"
                   onPress={onClose}
                 />
+                {/* Last, where a second tap on Cancel would land. */}
+                <ActionButton
+                  label="Keep editing"
+                  onPress={() => setAsking(false)}
+                />
               </View>
             </>
-          ) : footer ? (
-            <View style={buttons}>{footer}</View>
+          ) : footer || cancelLabel ? (
+            <View style={buttons}>
+              {footer}
+              {cancelLabel ? (
+                <ActionButton
+                  label={cancelLabel}
+                  variant="outline"
+                  onPress={close}
+                />
+              ) : null}
+            </View>
           ) : null}
         </Entrance>
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useId, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Entrance } from "@/components/Entrance";
@@ -9,27 +9,29 @@ import { Touchable } from "@/components/Touchable";
 import { Txt } from "@/components/Txt";
 import { radius, space } from "@/constants/metrics";
 import { themedStyles } from "@/hooks/useTheme";
-import { dismissToast, useToast, type Toast } from "@/stores/toast";
+import {
+  addToastHost,
+  dismissToast,
+  useToast,
+  type Toast,
+} from "@/stores/toast";
 
-const briefMs = 4000;
-const lingerMs = 8000;
-
-/** Draws what `showToast` was given. Mount it once, after the navigator. */
+/** Draws what `showToast` was given. The app mounts one after its navigator, and each dialog has its own. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  const id = useId();
+  const toast = useToast((state) =>
+    state.hosts.at(-1) === id ? state.toast : null,
+  );
+
+  useEffect(() => addToastHost(id), [id]);
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(
-      `${toast.title}. ${toast.body ?? ""}`,
-    );
-    const timer = setTimeout(
-      dismissToast,
-      toast.onPress || toast.tone === "danger" ? lingerMs : briefMs,
-    );
-    return () => clearTimeout(timer);
+    if (toast)
+      AccessibilityInfo.announceForAccessibility(
+        `${toast.title}. ${toast.body ?? ""}`,
+      );
   }, [toast]);
 
   return (

@@ -1,4 +1,4 @@
-import { useRef, useSyncExternalStore, type RefObject } from "react";
+import { useRef, useState, useSyncExternalStore, type RefObject } from "react";
 import {
   Keyboard,
   Platform,
@@ -28,8 +28,16 @@ export function useFormScroll(): ScrollViewProps & {
 } {
   const ref = useRef<ScrollView>(null);
   const offset = useRef(0);
+  const holdsFocus = useRef(false);
+  const [overflows, setOverflows] = useState(false);
+
+  function checkOverflow(): void {
+    const node: Element | undefined = ref.current?.getScrollableNode();
+    if (node) setOverflows(node.scrollHeight > node.clientHeight);
+  }
 
   function revealFocusedField(): void {
+    if (!holdsFocus.current) return;
     ref.current
       ?.getNativeScrollRef()
       ?.measureInWindow((_x, top, _width, height) => {
@@ -44,9 +52,15 @@ export function useFormScroll(): ScrollViewProps & {
       });
   }
 
-  // Browsers scroll to the focused field themselves.
+  // Browsers scroll to the focused field themselves, but arrow keys scroll only what can take the focus.
   if (Platform.OS === "web")
-    return { ref, keyboardShouldPersistTaps: "handled" };
+    return {
+      ref,
+      keyboardShouldPersistTaps: "handled",
+      tabIndex: overflows ? 0 : undefined,
+      onLayout: checkOverflow,
+      onContentSizeChange: checkOverflow,
+    };
 
   return {
     ref,
@@ -56,6 +70,12 @@ export function useFormScroll(): ScrollViewProps & {
       offset.current = event.nativeEvent.contentOffset.y;
     },
     onLayout: revealFocusedField,
-    onFocus: revealFocusedField,
+    onFocus: () => {
+      holdsFocus.current = true;
+      revealFocusedField();
+    },
+    onBlur: () => {
+      holdsFocus.current = false;
+    },
   };
 }
