@@ -1,3 +1,6 @@
+import { serveUsers } from "./users/routes";
+import { serveAuth } from "./auth/routes";
+import { serveHealth } from "./http/health";
 import { serveMasters } from "./masters/routes";
 import { serveMessages } from "./messages/routes";
 import type { Context } from "./http/context";
@@ -6,4 +9,7 @@ import type { Context } from "./http/context";
 export const subjects: ((context: Context) => void)[] = [
   serveMessages,
   serveMasters,
+  serveHealth,
+  serveAuth,
+  serveUsers,
 ];

@@ -2,6 +2,7 @@
 export const refusals = {
   // Any request
   invalid: [422, "Something in this request is not valid."],
+  unreadable: [400, "The server could not read this request."],
   signed_out: [401, "Sign in again to carry on."],
   not_allowed: [403, "Not allowed"],
   not_found: [404, "That record does not exist."],
@@ -17,6 +18,8 @@ export const refusals = {
   wrong_password: [401, "That email and password do not match."],
   wrong_current_password: [422, "That is not your current password."],
   wrong_code: [422, "That code is wrong or has expired. Ask for a new one."],
+  user_inactive: [422, "Make this user active before inviting them."],
+  mail_failed: [424, "The email could not be sent. Check the mail server."],
   last_admin: [422, "The dairy needs at least one active administrator."],
 
   // Masters and routes

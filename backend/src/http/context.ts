@@ -15,8 +15,13 @@ export interface Actor {
   role: Role;
 }
 
+/** An actor, with the session that their token belongs to. */
+export interface Bearer extends Actor {
+  sessionId: string;
+}
+
 export type Call<E extends Endpoint> = ParsedOf<E> & {
-  actor: E["access"] extends "public" ? null : Actor;
+  actor: E["access"] extends "public" ? null : Bearer;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -25,14 +30,24 @@ export type Handler<E extends Endpoint> = (
   call: Call<E>,
 ) => Promise<E["reply"] extends "csv" ? Readable | string : ReplyOf<E>>;
 
+export interface ServeOptions<E extends Endpoint> {
+  /** Called when the body fails its schema. It gives the reply to send, or null to refuse as usual. */
+  onInvalid?: (
+    actor: Call<E>["actor"],
+    rawBody: unknown,
+  ) => Promise<ReplyOf<E> | null>;
+}
+
 /** Serves an endpoint. Its role and input are checked before the handler runs; ownership is the handler's job. */
 export type Serve = <E extends Endpoint>(
   endpoint: E,
   handler: Handler<E>,
+  options?: ServeOptions<E>,
 ) => void;
 
 /** What each subject's routes are built from. */
 export interface Context extends Services {
   serve: Serve;
   publish: Publish;
+  mapTileUrl?: string;
 }

@@ -1,0 +1,58 @@
+import jwt from "@fastify/jwt";
+import { and, eq, sql } from "drizzle-orm";
+import type { FastifyInstance } from "fastify";
+import type { Database } from "../db/database";
+import { sessions, users } from "../db/schema/accounts";
+import type { Bearer } from "../http/context";
+import { ACCESS_TOKEN_SECONDS } from "./lifetimes";
+
+/** Whose access token this is, or null if it is forged, expired or signed out. It throws if the database is down. */
+export type CheckToken = (token: string | undefined) => Promise<Bearer | null>;
+
+interface Claims {
+  sub: string;
+  sid: string;
+}
+
+export function signAccessToken(
+  app: FastifyInstance,
+  userId: string,
+  sessionId: string,
+): string {
+  return app.jwt.sign({ sub: userId, sid: sessionId } satisfies Claims);
+}
+
+export async function registerAccessTokens(
+  app: FastifyInstance,
+  db: Database,
+  secret: string,
+): Promise<CheckToken> {
+  await app.register(jwt, {
+    secret,
+    sign: { algorithm: "HS256", expiresIn: ACCESS_TOKEN_SECONDS },
+    verify: { algorithms: ["HS256"], cache: 5000 },
+  });
+
+  // The role is read on every request, so a sign-out or a deactivation holds at once on every process.
+  const bearerOf = db
+    .select({ id: users.id, role: users.role, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sql.placeholder("sessionId")), users.active))
+    .prepare("bearer_of_session");
+
+  function sessionIdIn(token: string): string | null {
+    try {
+      return app.jwt.verify<Claims>(token).sid;
+    } catch {
+      return null;
+    }
+  }
+
+  return async (token) => {
+    const sessionId = token && sessionIdIn(token);
+    if (!sessionId) return null;
+    const [bearer] = await bearerOf.execute({ sessionId });
+    return bearer ?? null;
+  };
+}

@@ -1,0 +1,25 @@
+import type { CookieSerializeOptions } from "@fastify/cookie";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { SESSION_SECONDS } from "./lifetimes";
+
+const NAME = "milkshed_refresh";
+
+const scope: CookieSerializeOptions = {
+  path: "/auth",
+  httpOnly: true,
+  sameSite: "strict",
+  // A Secure cookie would never come back over plain http on a dairy's own network.
+  secure: "auto",
+};
+
+export function readRefreshCookie(request: FastifyRequest): string | undefined {
+  return request.cookies[NAME];
+}
+
+export function setRefreshCookie(reply: FastifyReply, token: string): void {
+  reply.setCookie(NAME, token, { ...scope, maxAge: SESSION_SECONDS });
+}
+
+export function clearRefreshCookie(reply: FastifyReply): void {
+  reply.clearCookie(NAME, scope);
+}

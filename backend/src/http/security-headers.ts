@@ -1,0 +1,43 @@
+import helmet from "@fastify/helmet";
+import type { FastifyInstance } from "fastify";
+
+/** The policy's name for a tile server, whose address may start with Leaflet's `{s}` for a subdomain. */
+function tileSource(template: string): string {
+  const { protocol, host } = new URL(template);
+  return `${protocol}//${host.replace(/^[^.]*\{s\}[^.]*/, "*")}`;
+}
+
+export async function registerSecurityHeaders(
+  app: FastifyInstance,
+  mapTileUrl: string | undefined,
+): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // The defaults upgrade every request to https, which breaks plain http on a dairy's own network.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // SQLite and the barcode decoder are WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // React Native for Web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: [
+          "'self'",
+          "data:",
+          ...(mapTileUrl ? [tileSource(mapTileUrl)] : []),
+        ],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // Tile servers ask for a Referer. They get our origin and no path.
+    referrerPolicy: { policy: "strict-origin-when-cross-origin" },
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: "deny" },
+    // Browsers report these two as errors over plain http.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  });
+}
