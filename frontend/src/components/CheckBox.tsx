@@ -13,6 +13,8 @@ interface CheckBoxProps {
   checked: boolean | "mixed";
   onChange: (checked: boolean) => void;
   disabled?: boolean;
+  /** -1 where something else takes its keys, as a table does. */
+  tabIndex?: 0 | -1;
 }
 
 export function CheckBox({
@@ -21,6 +23,7 @@ export function CheckBox({
   checked,
   onChange,
   disabled,
+  tabIndex,
 }: CheckBoxProps): ReactElement {
   const styles = useStyles();
   return (
@@ -29,6 +32,7 @@ export function CheckBox({
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
+      tabIndex={tabIndex}
       onPress={() => onChange(checked !== true)}
       style={[
         styles.row,

@@ -1,0 +1,130 @@
+import { useEffect, useId, useState, type ReactElement } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { CheckBox } from "@/components/CheckBox";
+import { HEAD_HEIGHT, ROW_HEIGHT, type Column } from "./tableColumns";
+import { TableHead, TableRow } from "./TableRow";
+import { useRowCursor } from "./useRowCursor";
+
+export interface TableGridProps<Row> {
+  label: string;
+  columns: readonly Column<Row>[];
+  rows: readonly Row[];
+  rowKey: (row: Row) => string;
+  /** Names the row's check box. */
+  rowLabel?: (row: Row) => string;
+  /** Called near the end of the rows. Leave it out while there is no page to ask for. */
+  loadMore?: () => void;
+  openKey?: string | null;
+  onOpen?: (row: Row) => void;
+  /** Gives the rows check boxes. */
+  checked?: ReadonlySet<string>;
+  onCheckedChange?: (keys: Set<string>) => void;
+}
+
+export function TableGrid<Row>({
+  label,
+  columns,
+  rows,
+  rowKey,
+  rowLabel,
+  loadMore,
+  openKey,
+  onOpen,
+  checked,
+  onCheckedChange,
+}: TableGridProps<Row>): ReactElement {
+  const id = useId();
+
+  function tick(row: Row): void {
+    const keys = new Set(checked);
+    if (!keys.delete(rowKey(row))) keys.add(rowKey(row));
+    onCheckedChange?.(keys);
+  }
+  const ticked = checked
+    ? rows.filter((row) => checked.has(rowKey(row))).length
+    : 0;
+  const { list, cursor, byKeyboard, pointAt, gridEvents } = useRowCursor({
+    rows,
+    rowKey,
+    openKey,
+    onOpen,
+    onTick: checked && tick,
+  });
+
+  // The list reports its end only once, which may be while the earlier pages are being refreshed.
+  const [endSeenAt, setEndSeenAt] = useState(0);
+  useEffect(() => {
+    if (endSeenAt === rows.length) loadMore?.();
+  }, [endSeenAt, rows.length, loadMore]);
+
+  return (
+    <FlatList
+      ref={list}
+      role="grid"
+      aria-label={label}
+      aria-rowcount={loadMore ? -1 : rows.length + 1}
+      aria-activedescendant={byKeyboard ? `${id}${cursor}` : undefined}
+      tabIndex={0}
+      {...gridEvents}
+      style={styles.grid}
+      data={rows}
+      keyExtractor={rowKey}
+      getItemLayout={(_rows, index) => ({
+        index,
+        length: ROW_HEIGHT,
+        offset: HEAD_HEIGHT + index * ROW_HEIGHT,
+      })}
+      initialNumToRender={16}
+      maxToRenderPerBatch={20}
+      windowSize={5}
+      onEndReached={() => setEndSeenAt(rows.length)}
+      onEndReachedThreshold={1}
+      stickyHeaderIndices={[0]}
+      ListHeaderComponent={
+        <TableHead
+          columns={columns}
+          checkBox={
+            checked && (
+              <CheckBox
+                label="Select all"
+                hideLabel
+                checked={ticked === rows.length || (ticked > 0 && "mixed")}
+                onChange={(all) =>
+                  onCheckedChange?.(new Set(all ? rows.map(rowKey) : []))
+                }
+              />
+            )
+          }
+        />
+      }
+      renderItem={({ item: row, index }) => (
+        <TableRow
+          id={`${id}${index}`}
+          row={row}
+          index={index}
+          columns={columns}
+          open={rowKey(row) === openKey}
+          outlined={byKeyboard && index === cursor}
+          onFocus={() => pointAt(index)}
+          onPress={onOpen && (() => onOpen(row))}
+          checkBox={
+            checked && (
+              <CheckBox
+                label={`Select ${rowLabel?.(row) ?? `row ${index + 1}`}`}
+                hideLabel
+                tabIndex={-1}
+                checked={checked.has(rowKey(row))}
+                onChange={() => tick(row)}
+              />
+            )
+          }
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The focus ring is drawn on the cursor's row instead.
+  grid: { flexBasis: 0, outlineStyle: "solid", outlineWidth: 0 },
+});

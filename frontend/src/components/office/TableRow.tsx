@@ -1,0 +1,127 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Touchable } from "@/components/Touchable";
+import { Txt } from "@/components/Txt";
+import { themedStyles } from "@/hooks/useTheme";
+import {
+  cellStyle,
+  CHECK_WIDTH,
+  HEAD_HEIGHT,
+  ROW_HEIGHT,
+  type Column,
+} from "./tableColumns";
+
+interface TableHeadProps<Row> {
+  columns: readonly Column<Row>[];
+  checkBox?: ReactNode;
+}
+
+export function TableHead<Row>({
+  columns,
+  checkBox,
+}: TableHeadProps<Row>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="row" aria-rowindex={1} style={[styles.row, styles.head]}>
+      {checkBox ? (
+        <View role="columnheader" style={styles.check}>
+          {checkBox}
+        </View>
+      ) : null}
+      {columns.map((column) => (
+        <View key={column.title} role="columnheader" style={cellStyle(column)}>
+          <Txt variant="tag" tone="soft" numberOfLines={1}>
+            {column.title}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface TableRowProps<Row> extends TableHeadProps<Row> {
+  id: string;
+  row: Row;
+  index: number;
+  open: boolean;
+  /** The keyboard is on this row. */
+  outlined: boolean;
+  onFocus: () => void;
+  onPress?: () => void;
+}
+
+// React Native's types lack this role, though a browser needs it inside a grid.
+const gridCell: object = { role: "gridcell" };
+
+export function TableRow<Row>({
+  id,
+  row,
+  index,
+  columns,
+  checkBox,
+  open,
+  outlined,
+  onFocus,
+  onPress,
+}: TableRowProps<Row>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      id={id}
+      role="row"
+      aria-rowindex={index + 2}
+      aria-selected={open}
+      tabIndex={-1}
+      onFocus={onFocus}
+      onPress={onPress}
+      hoverStyle={!open && styles.hovered}
+      style={[
+        styles.row,
+        !onPress && styles.inert,
+        open && styles.open,
+        outlined && styles.outlined,
+      ]}
+    >
+      {checkBox ? (
+        <View {...gridCell} style={styles.check}>
+          {checkBox}
+        </View>
+      ) : null}
+      {columns.map((column) => {
+        const content = column.cell(row);
+        return (
+          <View key={column.title} {...gridCell} style={cellStyle(column)}>
+            {typeof content === "string" || typeof content === "number" ? (
+              <Txt numberOfLines={1} tabular={column.align === "right"}>
+                {content}
+              </Txt>
+            ) : (
+              content
+            )}
+          </View>
+        );
+      })}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((p) =>
+  StyleSheet.create({
+    row: {
+      height: ROW_HEIGHT,
+      flexDirection: "row",
+      borderBottomWidth: 1,
+      borderBottomColor: p.line,
+    },
+    head: { height: HEAD_HEIGHT, backgroundColor: p.card },
+    inert: { cursor: "auto" },
+    hovered: { backgroundColor: p.page },
+    open: { backgroundColor: p.well },
+    outlined: { boxShadow: `inset 0 0 0 2px ${p.link}` },
+    check: {
+      width: CHECK_WIDTH,
+      alignItems: "center",
+      justifyContent: "center",
+    },
+  }),
+);
