@@ -1,3 +1,5 @@
+import { serveHeld } from "./held/routes";
+import { serveSync } from "./sync/routes";
 import { serveUsers } from "./users/routes";
 import { serveAuth } from "./auth/routes";
 import { serveHealth } from "./http/health";
@@ -12,4 +14,6 @@ export const subjects: ((context: Context) => void)[] = [
   serveHealth,
   serveAuth,
   serveUsers,
+  serveSync,
+  serveHeld,
 ];

@@ -140,3 +140,20 @@ export function subjectOf({ kind, body }: Operation): string {
       return body.id;
   }
 }
+
+export function isOperationKind(kind: string): kind is OperationKind {
+  return kind in operations;
+}
+
+/** The operation that a stored or handed-over body is, if it is a well-formed one. */
+export function readOperation({
+  kind,
+  body,
+}: {
+  kind: string;
+  body: unknown;
+}): Operation | null {
+  if (!isOperationKind(kind)) return null;
+  const parsed = operations[kind].body.safeParse(body);
+  return parsed.success ? ({ kind, body: parsed.data } as Operation) : null;
+}

@@ -145,6 +145,8 @@ export const routes = pgTable(
     stops: uuid().array().notNull(),
     /** Haulers whose feed must still hear that the route is no longer theirs. */
     formerHaulerIds: uuid().array().notNull().default([]),
+    /** Stops that the office took off, which an offline hauler may still pick up. */
+    formerStops: uuid().array().notNull().default([]),
   },
   (t) => [
     index("routes_date").on(t.date),

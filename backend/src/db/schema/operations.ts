@@ -17,7 +17,8 @@ import {
 import { instant, oneOf } from "../columns";
 import { users } from "./accounts";
 
-const states = ["applied", "held", "dismissed"] as const;
+// "replaced" is a held revision that a later one made needless.
+const states = ["applied", "held", "dismissed", "replaced"] as const;
 
 /** Every haul operation received, as it was sent. Its key is what makes a resend harmless. */
 export const operations = pgTable(

@@ -1,0 +1,16 @@
+import type { TicketFlag } from "@milkshed/domain/ticket-flags";
+import { and, type SQL, sql } from "drizzle-orm";
+import type { Transaction } from "../db/database";
+import { tickets } from "../db/schema/tickets";
+
+/** Flags stored tickets because of something that happened to another record. */
+export async function addFlag(
+  tx: Transaction,
+  flag: TicketFlag,
+  which: SQL | undefined,
+): Promise<void> {
+  await tx
+    .update(tickets)
+    .set({ flags: sql`array_prepend(${flag}, ${tickets.flags})` })
+    .where(and(which, sql`${flag} <> all(${tickets.flags})`));
+}
