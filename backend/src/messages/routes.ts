@@ -16,7 +16,7 @@ import { requireThreadAccess } from "./rows";
 import { storeMessage } from "./store";
 
 export function serveMessages(context: Context): void {
-  const { db, serve } = context;
+  const { db, serve, onFrame } = context;
 
   serve(sendMessage, ({ actor, body }) => storeMessage(context, actor, body));
 
@@ -42,5 +42,13 @@ export function serveMessages(context: Context): void {
   serve(getThreadPage, async ({ actor, params, query }) => {
     requireThreadAccess(actor, params.id);
     return threadPage(db, params.id, query.before);
+  });
+
+  onFrame("message.send", async (data, actor) => {
+    await storeMessage(context, actor, sendMessage.body.parse(data));
+  });
+
+  onFrame("message.read", async (data, actor) => {
+    await markRead(context, actor, markMessagesRead.body.parse(data).ids);
   });
 }
