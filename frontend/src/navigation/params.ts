@@ -12,7 +12,13 @@ export type HaulerParams = {
   Tabs: NavigatorScreenParams<HaulerTabParams> | undefined;
   /** A new ticket at a stop or at any farm, or with `ticketId` the correction of one. */
   Pickup:
-    { producerId?: string; routeId?: string; ticketId?: string } | undefined;
+    | {
+        producerId?: string;
+        tankId?: string;
+        routeId?: string;
+        ticketId?: string;
+      }
+    | undefined;
   /** A saved ticket, with its receipt and the ways to correct it. */
   Ticket: { ticketId: string };
   Delivery: { deliveryId?: string } | undefined;
