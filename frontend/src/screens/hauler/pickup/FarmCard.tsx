@@ -1,0 +1,71 @@
+import { formatDistance } from "@milkshed/domain/format";
+import { AT_FARM_METRES, metresBetween } from "@milkshed/domain/geo";
+import type { Producer, Tank } from "@milkshed/domain/records/masters";
+import { isFarFromFarm } from "@milkshed/domain/ticket-flags";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { IconChip } from "@/components/IconChip";
+import { ListRow } from "@/components/ListRow";
+import { Notice } from "@/components/Notice";
+import { Panel } from "@/components/Panel";
+import { space } from "@/constants/metrics";
+import { useDairy } from "@/hooks/useDairy";
+import { dotted } from "../dotted";
+import { useTruckPosition } from "./useTruckPosition";
+
+interface FarmCardProps {
+  producer: Producer;
+  tank: Tank | null;
+  /** False for a correction, which keeps the position that its ticket was saved with. */
+  atFarm: boolean;
+  onScan: () => void;
+}
+
+export function FarmCard({
+  producer,
+  tank,
+  atFarm,
+  onScan,
+}: FarmCardProps): ReactElement {
+  const { distanceUnit } = useDairy();
+  const position = useTruckPosition();
+  const metres = atFarm && position ? metresBetween(position, producer) : null;
+  return (
+    <>
+      <Panel style={styles.card}>
+        <ListRow
+          flush
+          style={styles.farm}
+          leading={<IconChip icon="cube-outline" />}
+          title={producer.name}
+          subtitle={dotted(
+            `No. ${producer.producerNo}`,
+            tank?.name,
+            metres !== null && `${formatDistance(metres, distanceUnit)} away`,
+          )}
+        />
+        <IconButton icon="barcode-outline" label="Scan tank" onPress={onScan} />
+      </Panel>
+      {isFarFromFarm(metres) && (
+        <Notice
+          tone="warn"
+          icon="location-outline"
+          title={`More than ${AT_FARM_METRES} m from this farm`}
+          body="You can save. The ticket will be flagged."
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    paddingVertical: space.md,
+    paddingRight: space.xs,
+  },
+  farm: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { Notice } from "@/components/Notice";
+import { useTruckPosition } from "./useTruckPosition";
+
+export function NoPositionNote(): ReactElement | null {
+  if (useTruckPosition()) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon="navigate-outline"
+      title="No GPS position"
+      body="You can save. The ticket will be flagged."
+    />
+  );
+}

@@ -1,0 +1,190 @@
+import { roomFor } from "@milkshed/domain/loads";
+import type { Ticket } from "@milkshed/domain/records/ticket";
+import { type ReactElement, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ActionButton";
+import { Notice } from "@/components/Notice";
+import { ScanButton } from "@/components/ScanButton";
+import { Screen } from "@/components/Screen";
+import type { ScreenHeaderProps } from "@/components/ScreenHeader";
+import { SampleField } from "@/forms/ticket/SampleField";
+import { SaveTicketButton } from "@/forms/ticket/SaveTicketButton";
+import { TemperatureFields } from "@/forms/ticket/TemperatureFields";
+import { useSampleCheck } from "@/forms/ticket/useSampleCheck";
+import { useTicketForm } from "@/forms/ticket/useTicketForm";
+import { WeightFields } from "@/forms/ticket/WeightFields";
+import { useHaul, useHauler } from "@/hooks/useHauler";
+import { usualOf } from "./doubts";
+import { DoubtSheet } from "./DoubtSheet";
+import { DraftNotice } from "./DraftNotice";
+import { FarmCard } from "./FarmCard";
+import { MoreSheet } from "./MoreSheet";
+import { NoPositionNote } from "./NoPositionNote";
+import type { ReadyPickup, Target } from "./openPickup";
+import { SentBackNotice } from "./SentBackNotice";
+import { type FindBy, TankFinder } from "./TankFinder";
+import type { PickupMoves } from "./usePickup";
+import { useSavePickup } from "./useSavePickup";
+import { findTicket } from "./visit";
+
+interface PickupFormProps {
+  header: ScreenHeaderProps;
+  pickup: ReadyPickup;
+  moves: PickupMoves;
+  routeId: string | null;
+  onSaved: (saved: Pick<Ticket, "id" | "lbs">) => void;
+}
+
+export function PickupForm({
+  header,
+  pickup,
+  moves,
+  routeId,
+  onSaved,
+}: PickupFormProps): ReactElement {
+  const { masters, queue } = useHauler();
+  const haul = useHaul();
+  const { producer, tank, chart, before } = pickup;
+  const ticketId = before?.id ?? pickup.id;
+  const [sheet, setSheet] = useState<FindBy | "more" | null>(null);
+  const [noteAsked, setNoteAsked] = useState(false);
+
+  const own = findTicket(haul, ticketId);
+  const ownLbs = own?.ticket.lbs ?? 0;
+  const load = own?.load ??
+    haul.load ?? { capacityLbs: haul.shift?.capacityLbs ?? 0, totalLbs: 0 };
+  const sampleCheck = useSampleCheck({
+    ticketId,
+    ownCode: before?.syncState === "synced" ? before.sampleBarcode : null,
+    findLocally: (code) => masters.sampleOn(code, ticketId),
+    hasSignal: () => queue.getState().online,
+  });
+  const facts = {
+    chart: chart.rows,
+    stickUnit: tank.stickUnit,
+    roomLbs: roomFor(load, ownLbs),
+    sampleOn: sampleCheck.sampleOn ?? null,
+    sampleOptional: before?.sampleBarcode === null,
+  };
+  const form = useTicketForm(pickup.text, facts);
+  const saver = useSavePickup({ pickup, routeId, form, sampleCheck, onSaved });
+
+  const move = (target: Target): Promise<void> =>
+    moves.moveTo(target, form.getValues());
+  const close = (): void => setSheet(null);
+  function open(next: typeof sheet): void {
+    Keyboard.dismiss();
+    setSheet(next);
+  }
+
+  return (
+    <Screen
+      {...header}
+      footer={
+        <>
+          {saver.failure ? (
+            <Notice
+              tone="danger"
+              title="Not saved. Your entries are still here."
+              body={saver.failure}
+            />
+          ) : null}
+          <SaveTicketButton
+            form={form}
+            facts={facts}
+            icon="checkmark"
+            label={
+              before?.reviewState === "rejected"
+                ? "Resubmit ticket"
+                : "Save ticket"
+            }
+            busy={saver.saving}
+            onPress={saver.save}
+          />
+        </>
+      }
+    >
+      {before && <SentBackNotice ticket={before} />}
+      <FarmCard
+        producer={producer}
+        tank={tank}
+        atFarm={!before}
+        onScan={() => open("scan")}
+      />
+      <DraftNotice pickup={pickup} moves={moves} />
+      <WeightFields
+        form={form}
+        facts={facts}
+        atTank={!before}
+        autoFocus={pickup.text.reading === ""}
+        usual={usualOf(haul, tank)}
+        wasLbs={before?.lbs}
+        truck={{
+          capacityLbs: load.capacityLbs,
+          aboardLbs: load.totalLbs - ownLbs,
+        }}
+      />
+      <TemperatureFields form={form} noteBox={noteAsked ? "asked" : "hidden"} />
+      <SampleField
+        form={form}
+        facts={facts}
+        sampleCheck={sampleCheck}
+        scanButton={(onCode) => (
+          <ScanButton
+            label="Scan sample vial"
+            hint="Point at the label on the vial"
+            onCode={onCode}
+          />
+        )}
+      />
+      <View style={styles.links}>
+        <ActionButton
+          variant="link"
+          icon="create-outline"
+          label="Add a note"
+          onPress={() => {
+            setNoteAsked(true);
+            form.setFocus("note");
+          }}
+        />
+        <ActionButton
+          variant="link"
+          icon="ellipsis-horizontal"
+          label="More"
+          style={styles.more}
+          onPress={() => open("more")}
+        />
+      </View>
+      {!before && <NoPositionNote />}
+
+      {sheet === "more" ? (
+        <MoreSheet
+          form={form}
+          pickup={pickup}
+          onMove={move}
+          onSearch={() => open("search")}
+          onClose={close}
+        />
+      ) : (
+        sheet && (
+          <TankFinder
+            by={sheet}
+            producer={producer}
+            onFound={move}
+            onClose={close}
+          />
+        )
+      )}
+      <DoubtSheet
+        doubts={saver.doubts}
+        onSave={saver.saveAnyway}
+        onClose={saver.dropDoubts}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap" },
+  more: { flexDirection: "row-reverse", marginLeft: "auto" },
+});

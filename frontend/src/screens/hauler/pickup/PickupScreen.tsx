@@ -1,0 +1,128 @@
+import { formatLbs } from "@milkshed/domain/format";
+import type { Ticket } from "@milkshed/domain/records/ticket";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { type ReactElement, useState } from "react";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
+import { LoadingState } from "@/components/LoadingState";
+import { Screen } from "@/components/Screen";
+import { useHaul } from "@/hooks/useHauler";
+import { useNow } from "@/hooks/useNow";
+import type { HaulerParams } from "@/navigation/params";
+import { showToast } from "@/stores/toast";
+import { ChooseTank } from "./ChooseTank";
+import { leave } from "./leave";
+import { NoPickups, TicketMissing } from "./NoTicket";
+import { isReady, type ReadyPickup } from "./openPickup";
+import { PickupForm } from "./PickupForm";
+import { pickupHeading } from "./pickupHeading";
+import { usePickup } from "./usePickup";
+import {
+  findTicket,
+  routeFor,
+  tanksLeft,
+  whyLocked,
+  whyNoPickups,
+} from "./visit";
+
+type Props = NativeStackScreenProps<HaulerParams, "Pickup">;
+
+/** A new ticket, or with `ticketId` the correction of one. */
+export function PickupScreen(props: Props): ReactElement {
+  const haul = useHaul();
+  const { producerId, ticketId } = props.route.params ?? {};
+  const obstacle = ticketId
+    ? !findTicket(haul, ticketId) && "missing"
+    : whyNoPickups(haul);
+  if (haul.ready && !obstacle)
+    return <Pickup key={ticketId ?? producerId} {...props} />;
+
+  return (
+    <Screen title="Pickup ticket" onBack={() => leave(props.navigation)}>
+      {!haul.ready || !obstacle ? (
+        <LoadingState />
+      ) : obstacle === "missing" ? (
+        <TicketMissing />
+      ) : (
+        <NoPickups why={obstacle} navigation={props.navigation} />
+      )}
+    </Screen>
+  );
+}
+
+function Pickup({ navigation, route: { params = {} } }: Props): ReactElement {
+  const haul = useHaul();
+  const now = new Date(useNow()).toISOString();
+  // A correction names the version that the hauler saw, whatever arrives while they type.
+  const [{ before, locked }] = useState(() => {
+    const saved = params.ticketId ? findTicket(haul, params.ticketId) : null;
+    return {
+      before: saved?.ticket ?? null,
+      locked: saved && whyLocked(haul, saved),
+    };
+  });
+  const state = usePickup(before ?? params, before);
+  const producerId =
+    state.status === "open" ? state.pickup.producer?.id : params.producerId;
+  const routeId = routeFor(haul, producerId, params.routeId, now);
+  const header = {
+    ...pickupHeading(haul, { before, routeId, producerId, now }),
+    onBack: () => leave(navigation),
+  };
+
+  function moveOn(
+    { producer, tanks, tank }: ReadyPickup,
+    { id: ticketId, lbs }: Pick<Ticket, "id" | "lbs">,
+  ): void {
+    if (
+      !before &&
+      tanksLeft(haul, tanks, now).some(
+        ({ id, chartId }) => chartId && id !== tank.id,
+      )
+    ) {
+      return navigation.replace("Ticket", { ticketId });
+    }
+    leave(navigation);
+    showToast({
+      title: "Saved on this phone",
+      body: `${formatLbs(lbs)} from ${producer.name}. Tap for the receipt.`,
+      onPress: () => navigation.navigate("Ticket", { ticketId }),
+    });
+  }
+
+  if (locked || state.status !== "open") {
+    return (
+      <Screen {...header}>
+        {locked ? (
+          <EmptyState
+            icon="lock-closed-outline"
+            title="This ticket can’t be changed"
+            body={locked}
+          />
+        ) : state.status === "failed" ? (
+          <ErrorState
+            title="The ticket didn’t open"
+            body="This phone’s records could not be read."
+            onRetry={state.retry}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+
+  const { pickup, moves, formKey } = state;
+  return isReady(pickup) ? (
+    <PickupForm
+      key={formKey}
+      header={header}
+      pickup={pickup}
+      moves={moves}
+      routeId={routeId}
+      onSaved={(saved) => moveOn(pickup, saved)}
+    />
+  ) : (
+    <ChooseTank key={formKey} header={header} pickup={pickup} moves={moves} />
+  );
+}

@@ -1,0 +1,70 @@
+import { poundsAt } from "@milkshed/domain/chart";
+import { formatLbs } from "@milkshed/domain/format";
+import type { ChartRow, Tank } from "@milkshed/domain/records/masters";
+import type { Ticket } from "@milkshed/domain/records/ticket";
+import { formatTime } from "@milkshed/domain/time";
+import {
+  isUnusualWeight,
+  usualWeight,
+  type UsualWeight,
+} from "@milkshed/domain/usual-weight";
+import { usualRange } from "@/forms/ticket/usualRange";
+import type { HaulView } from "@/sync/views";
+import { takenAt } from "./visit";
+
+/** Something about a valid ticket that is worth a second look before it is saved. */
+export interface Doubt {
+  title: string;
+  body: string;
+}
+
+interface Doubted {
+  tank: Tank;
+  chart: readonly ChartRow[];
+  reading: number;
+  before: Ticket | null;
+  at: string;
+}
+
+export function usualOf(haul: HaulView, tank: Tank): UsualWeight | null {
+  return usualWeight(haul.tankHistories[tank.id]?.recentLbs ?? []);
+}
+
+function weightDoubt(
+  haul: HaulView,
+  { tank, chart, reading }: Doubted,
+): Doubt | null {
+  const lbs = poundsAt(chart, reading);
+  const usual = usualOf(haul, tank);
+  if (lbs === null || !isUnusualWeight(lbs, usual, tank.maxLbs)) return null;
+  const limit =
+    tank.maxLbs !== null &&
+    lbs > tank.maxLbs &&
+    `It holds only ${formatLbs(tank.maxLbs)}.`;
+  return {
+    title: `${formatLbs(lbs)} is unusual for this tank`,
+    body: `${limit || (usual && `It usually gives ${usualRange(usual)}.`)} Check the stick again.`,
+  };
+}
+
+function repeatDoubt(
+  haul: HaulView,
+  { tank, before, at }: Doubted,
+): Doubt | null {
+  const earlier = takenAt(haul, tank.id, before?.pickedAt ?? at, before?.id);
+  if (earlier === null) return null;
+  return {
+    title: `This tank was already picked up at ${formatTime(earlier, haul.dairy.timeZone)}`,
+    body: "Save only if this is more milk. To change that pickup, edit its ticket.",
+  };
+}
+
+/** A correction is asked only about what it changes, since the rest was asked the first time. */
+export function doubtsAbout(haul: HaulView, doubted: Doubted): Doubt[] {
+  const { before, tank, reading } = doubted;
+  const sameTank = before?.tankId === tank.id;
+  return [
+    sameTank && before.reading === reading ? null : weightDoubt(haul, doubted),
+    sameTank ? null : repeatDoubt(haul, doubted),
+  ].filter((doubt) => doubt !== null);
+}
