@@ -1,3 +1,4 @@
+import { serveFleet } from "./fleet/routes";
 import { serveHeld } from "./held/routes";
 import { serveSync } from "./sync/routes";
 import { serveUsers } from "./users/routes";
@@ -16,4 +17,5 @@ export const subjects: ((context: Context) => void)[] = [
   serveUsers,
   serveSync,
   serveHeld,
+  serveFleet,
 ];
