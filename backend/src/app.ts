@@ -2,7 +2,7 @@ import compress from "@fastify/compress";
 import cookie from "@fastify/cookie";
 import rateLimit from "@fastify/rate-limit";
 import { Refusal } from "@milkshed/domain/refusals";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { registerAccessTokens } from "./auth/access-tokens";
 import type { Context } from "./http/context";
 import { replyWithError } from "./http/errors";
@@ -12,12 +12,14 @@ import { registerOpenApi } from "./http/openapi";
 import { registerSecurityHeaders } from "./http/security-headers";
 import { createServe } from "./http/serve";
 import { serveWebApp } from "./http/web-app";
+import { startRealtime } from "./realtime/start";
 import type { Services } from "./services";
 import { subjects } from "./subjects";
 
 export interface AppOptions {
   jwtSecret: string;
   mapTileUrl?: string;
+  mapAttribution?: string;
   /** The folder of the web build. Without it, only the API is served. */
   webRoot?: string;
   logger?: LogSettings;
@@ -30,10 +32,11 @@ export async function buildApp(
   services: Services,
   options: AppOptions,
 ): Promise<FastifyInstance> {
-  const { jwtSecret, mapTileUrl, webRoot, logger, trustProxy } = options;
+  const { jwtSecret, mapTileUrl, mapAttribution, webRoot, logger, trustProxy } =
+    options;
   const app = Fastify({
     logger: loggerOptions(logger),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     frameworkErrors: replyWithError,
     // A request that arrives during shutdown is served, since the database closes last.
@@ -62,12 +65,13 @@ export async function buildApp(
   });
   await registerOpenApi(app);
 
-  const checkToken = await registerAccessTokens(app, services.db, jwtSecret);
+  const authenticate = await registerAccessTokens(app, services.db, jwtSecret);
   const context: Context = {
     ...services,
+    ...(await startRealtime(app, { db: services.db, authenticate })),
     mapTileUrl,
-    serve: createServe(app, checkToken),
-    publish: () => undefined,
+    mapAttribution,
+    serve: createServe(app, authenticate),
   };
   for (const serveSubject of subjects) serveSubject(context);
   if (webRoot) await serveWebApp(app, webRoot);

@@ -1,4 +1,5 @@
 import jwt from "@fastify/jwt";
+import { Refusal } from "@milkshed/domain/refusals";
 import { and, eq, sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { Database } from "../db/database";
@@ -6,8 +7,8 @@ import { sessions, users } from "../db/schema/accounts";
 import type { Bearer } from "../http/context";
 import { ACCESS_TOKEN_SECONDS } from "./lifetimes";
 
-/** Whose access token this is, or null if it is forged, expired or signed out. It throws if the database is down. */
-export type CheckToken = (token: string | undefined) => Promise<Bearer | null>;
+/** Whose access token this is. It refuses one that is forged, expired or signed out. */
+export type Authenticate = (token: string | undefined) => Promise<Bearer>;
 
 interface Claims {
   sub: string;
@@ -26,7 +27,7 @@ export async function registerAccessTokens(
   app: FastifyInstance,
   db: Database,
   secret: string,
-): Promise<CheckToken> {
+): Promise<Authenticate> {
   await app.register(jwt, {
     secret,
     sign: { algorithm: "HS256", expiresIn: ACCESS_TOKEN_SECONDS },
@@ -51,8 +52,8 @@ export async function registerAccessTokens(
 
   return async (token) => {
     const sessionId = token && sessionIdIn(token);
-    if (!sessionId) return null;
-    const [bearer] = await bearerOf.execute({ sessionId });
-    return bearer ?? null;
+    const [bearer] = sessionId ? await bearerOf.execute({ sessionId }) : [];
+    if (!bearer) throw new Refusal("signed_out");
+    return bearer;
   };
 }

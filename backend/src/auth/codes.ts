@@ -31,10 +31,11 @@ export async function issueCode(
   return code;
 }
 
+/** Sets a password with a mailed code, and gives the user's id. */
 export async function choosePassword(
   { db, now }: Services,
   { email, code, password }: { email: string; code: string; password: string },
-): Promise<void> {
+): Promise<string> {
   const wrong = new Refusal("wrong_code", { field: "code" });
   // The try is spent before the code is compared, so guesses made side by side get no extra ones.
   const spendTry = db
@@ -73,4 +74,5 @@ export async function choosePassword(
     if (!unused) throw wrong;
     await replacePassword(tx, user, passwordHash);
   });
+  return live.userId;
 }

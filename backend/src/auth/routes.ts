@@ -28,7 +28,12 @@ import {
 import { recordTry } from "./throttle";
 
 export function serveAuth(context: Context): void {
-  const { serve, db, now } = context;
+  const { serve, db, now, closeSockets } = context;
+
+  async function signOut(sessionId: string): Promise<void> {
+    const userId = await endSession(db, sessionId);
+    if (userId) closeSockets({ userId, sessionId });
+  }
 
   serve(logIn, async ({ body, request, reply }) => {
     const cookieKey = body.cookie ? randomSecret() : undefined;
@@ -48,7 +53,7 @@ export function serveAuth(context: Context): void {
     if (!cookieKey) return { accessToken, refreshToken, user, sessionId };
 
     const replaced = sessionIdOf(readRefreshCookie(request));
-    if (replaced) await endSession(db, replaced);
+    if (replaced) await signOut(replaced);
     setRefreshCookie(reply, refreshToken);
     return { accessToken, user, sessionId, cookieKey };
   });
@@ -70,7 +75,7 @@ export function serveAuth(context: Context): void {
     const sessionId =
       body.sessionId ?? sessionIdOf(body.refreshToken) ?? inCookie;
     if (!sessionId) return {};
-    await endSession(db, sessionId);
+    await signOut(sessionId);
     // A sign-out made offline can arrive after the next user has signed in.
     if (sessionId === inCookie) clearRefreshCookie(reply);
     return {};
@@ -86,7 +91,7 @@ export function serveAuth(context: Context): void {
   });
 
   serve(redeemCode, async ({ body }) => {
-    await choosePassword(context, body);
+    closeSockets({ userId: await choosePassword(context, body) });
     return {};
   });
 
@@ -104,6 +109,8 @@ export function serveAuth(context: Context): void {
     );
     if (!changed)
       throw new Refusal("wrong_current_password", { field: "currentPassword" });
+    // This session is still good, so its socket comes straight back.
+    closeSockets({ userId: actor.id });
     return {};
   });
 }

@@ -1,23 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@milkshed/domain/records/user";
 import * as value from "@milkshed/domain/values";
-import {
-  and,
-  eq,
-  getTableColumns,
-  gt,
-  lt,
-  ne,
-  type SQL,
-  sql,
-} from "drizzle-orm";
+import { and, eq, getTableColumns, gt, lt, ne } from "drizzle-orm";
 import type { Queryable } from "../db/database";
 import { sessions, users } from "../db/schema/accounts";
 import { secondsAfter, SESSION_SECONDS } from "./lifetimes";
 import { digest, randomSecret } from "./secrets";
-
-/** Notified at commit with the id of each session that ends, so that every process closes its sockets. */
-export const SESSION_ENDED_CHANNEL = "milkshed_session_ended";
 
 export interface NewSession {
   sessionId: string;
@@ -36,7 +24,9 @@ export async function startSession(
 ): Promise<NewSession> {
   const sessionId = randomUUID();
   const refreshToken = `${sessionId}.${randomSecret()}`;
-  await end(db, eq(sessions.userId, userId), lt(sessions.expiresAt, now));
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), lt(sessions.expiresAt, now)));
   await db.insert(sessions).values({
     id: sessionId,
     userId,
@@ -69,29 +59,25 @@ export async function renewSession(
   return renewed;
 }
 
-async function end(db: Queryable, which: SQL, narrower?: SQL): Promise<void> {
-  await db
+/** Gives the id of the session's user, if it had not ended already. */
+export async function endSession(
+  db: Queryable,
+  sessionId: string,
+): Promise<string | undefined> {
+  const [ended] = await db
     .delete(sessions)
-    .where(and(which, narrower))
-    .returning({
-      told: sql`pg_notify(${SESSION_ENDED_CHANNEL}, ${sessions.id}::text)`,
-    });
+    .where(eq(sessions.id, sessionId))
+    .returning();
+  return ended?.userId;
 }
 
-export function endSession(db: Queryable, sessionId: string): Promise<void> {
-  return end(db, eq(sessions.id, sessionId));
-}
-
-export function endSessionsOf(
+export async function endSessionsOf(
   db: Queryable,
   userId: string,
   exceptSessionId?: string,
 ): Promise<void> {
-  return end(
-    db,
-    eq(sessions.userId, userId),
-    exceptSessionId ? ne(sessions.id, exceptSessionId) : undefined,
-  );
+  const others = exceptSessionId ? ne(sessions.id, exceptSessionId) : undefined;
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), others));
 }
 
 /** The session that a refresh token names. Its id is enough to end it, and for nothing else. */

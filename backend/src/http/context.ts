@@ -6,7 +6,7 @@ import type {
 } from "@milkshed/domain/endpoints/endpoint";
 import type { Role } from "@milkshed/domain/records/user";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import type { Publish } from "../realtime/publisher";
+import type { Realtime } from "../realtime/publisher";
 import type { Services } from "../services";
 
 /** The signed-in user behind a request. */
@@ -46,8 +46,8 @@ export type Serve = <E extends Endpoint>(
 ) => void;
 
 /** What each subject's routes are built from. */
-export interface Context extends Services {
+export interface Context extends Services, Realtime {
   serve: Serve;
-  publish: Publish;
   mapTileUrl?: string;
+  mapAttribution?: string;
 }

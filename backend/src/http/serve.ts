@@ -10,7 +10,7 @@ import {
   validatorCompiler,
 } from "fastify-type-provider-zod";
 import * as z from "zod";
-import type { CheckToken } from "../auth/access-tokens";
+import type { Authenticate } from "../auth/access-tokens";
 import type { Bearer, Call, Serve } from "./context";
 import { MAX_CSV_BYTES, MAX_JSON_BYTES } from "./limits";
 
@@ -38,7 +38,7 @@ function schemaOf({ params, query, body, reply }: Endpoint): FastifySchema {
 
 export function createServe(
   app: FastifyInstance,
-  checkToken: CheckToken,
+  authenticate: Authenticate,
 ): Serve {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -51,8 +51,7 @@ export function createServe(
 
   async function admit(request: FastifyRequest, access: Access): Promise<void> {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    request.actor = await checkToken(token);
-    if (!request.actor) throw new Refusal("signed_out");
+    request.actor = await authenticate(token);
     if (!mayCall(request.actor.role, access)) throw new Refusal("not_allowed");
   }
 

@@ -93,7 +93,7 @@ export function changeUser(
   db: Database,
   id: string,
   change: Partial<UserFields>,
-): Promise<User> {
+): Promise<{ user: User; signedOut: boolean }> {
   return transaction(db, async (tx) => {
     // One change at a time, or two administrators could each remove the other.
     await tx.execute(
@@ -115,10 +115,11 @@ export function changeUser(
     if (admins === 0) throw new Refusal("last_admin");
 
     // A device opens the side of the app that it signed in to, so a new role needs a new sign-in.
-    if (!active || role !== before.role) await endSessionsOf(tx, id);
+    const signedOut = !active || role !== before.role;
+    if (signedOut) await endSessionsOf(tx, id);
     // A code that went to a mistyped address must not open the account.
     if (!active || email !== before.email)
       await tx.delete(passwordCodes).where(eq(passwordCodes.userId, id));
-    return only(rows);
+    return { user: only(rows), signedOut };
   });
 }

@@ -14,7 +14,7 @@ import type { Context } from "../http/context";
 import { allUsers, changeUser, createUser, readUser } from "./accounts";
 
 export function serveUsers(context: Context): void {
-  const { serve, db, now, publish } = context;
+  const { serve, db, now, publish, closeSockets } = context;
 
   function announce(userId: string): void {
     publish(
@@ -51,7 +51,8 @@ export function serveUsers(context: Context): void {
   });
 
   serve(editUser, async ({ params, body }) => {
-    const user = await changeUser(db, params.id, body);
+    const { user, signedOut } = await changeUser(db, params.id, body);
+    if (signedOut) closeSockets({ userId: user.id });
     announce(user.id);
     return user;
   });
@@ -67,6 +68,7 @@ export function serveUsers(context: Context): void {
   serve(signOutUser, async ({ params }) => {
     const user = await readUser(db, params.id);
     await endSessionsOf(db, user.id);
+    closeSockets({ userId: user.id });
     announce(user.id);
     return {};
   });
