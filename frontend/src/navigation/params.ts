@@ -46,3 +46,9 @@ export type OfficeParams = {
   Masters: PageParams;
   Export: PageParams;
 };
+
+export type AuthParams = {
+  SignIn: undefined;
+  ForgotPassword: undefined;
+  ChoosePassword: undefined;
+};

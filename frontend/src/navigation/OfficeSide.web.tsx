@@ -1,0 +1,7 @@
+import { lazySide } from "./lazySide";
+import { officeLinking } from "./linking";
+
+export const OfficeSide = lazySide(
+  officeLinking,
+  () => import("@/screens/office/OfficeApp"),
+);

@@ -1,0 +1,45 @@
+import { requestCode } from "@milkshed/domain/endpoints/auth";
+import type { ReactElement } from "react";
+import { ActionButton } from "@/components/ActionButton";
+import { FormField } from "@/components/FormField";
+import { Notice } from "@/components/Notice";
+import { useRuntime } from "@/hooks/useRuntime";
+import { AuthFrame } from "./AuthFrame";
+import { emailField } from "./fields";
+import { useAccountForm } from "./useAccountForm";
+
+interface ForgotPasswordScreenProps {
+  email: string;
+  onMailed: (email: string) => void;
+}
+
+export function ForgotPasswordScreen({
+  email,
+  onMailed,
+}: ForgotPasswordScreenProps): ReactElement {
+  const { server } = useRuntime().services;
+  const { form, submit, busy, failure, returnKey } = useAccountForm(
+    requestCode.body,
+    { email },
+    async (body) => {
+      await server.call(requestCode, { body });
+      onMailed(body.email);
+    },
+  );
+
+  return (
+    <AuthFrame
+      title="Forgot your password?"
+      subtitle="We’ll email you a code for choosing a new one."
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        {...emailField}
+        {...returnKey()}
+      />
+      {failure ? <Notice tone="danger" title={failure} /> : null}
+      <ActionButton label="Send code" busy={busy} onPress={submit} />
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,4 @@
+/** The server that served this page. */
+export function serverUrl(): string {
+  return location.origin;
+}
