@@ -22,6 +22,8 @@ export type HaulerParams = {
   /** A saved ticket, with its receipt and the ways to correct it. */
   Ticket: { ticketId: string };
   Delivery: { deliveryId?: string } | undefined;
+  /** A closed or cancelled load, with its manifest. */
+  FinishedLoad: { loadId: string };
   StartShift: undefined;
   EndShift: undefined;
   ShiftSummary: { shiftId: string };
