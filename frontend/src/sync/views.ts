@@ -71,6 +71,8 @@ export type QueueItem = Sendable & {
   /** True after a 422. A refused item is not sent again. */
   refused: boolean;
   lastError: string | null;
+  /** The last error's refusal code, or "offline", "timeout", "bad_reply" or "waiting". */
+  errorCode?: string | null;
 };
 
 export interface QueueState {

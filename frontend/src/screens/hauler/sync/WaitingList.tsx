@@ -1,0 +1,90 @@
+import { plural } from "@milkshed/domain/format";
+import { formatDuration, MINUTE } from "@milkshed/domain/time";
+import type { ReactElement } from "react";
+import type { IconName } from "@/components/Icon";
+import { IconChip } from "@/components/IconChip";
+import { ListRow } from "@/components/ListRow";
+import { Panel } from "@/components/Panel";
+import { Txt } from "@/components/Txt";
+import { useHaul, useQueue } from "@/hooks/useHauler";
+import { isOperation } from "@/sync/unsettled";
+import type { HaulView, QueueItem, QueueState } from "@/sync/views";
+import { describeOperation, itemIcons } from "./itemWords";
+
+interface Row {
+  key: string;
+  icon: IconName;
+  title: string;
+  lastError: string | null;
+  queuedAt: number;
+}
+
+/** A row for each operation, then one for all pings and one for all messages. */
+function rowsOf(
+  items: readonly QueueItem[],
+  pings: QueueState["pings"],
+  haul: HaulView,
+): Row[] {
+  const rowOf = (
+    { kind, body, lastError, queuedAt }: QueueItem,
+    title: string,
+  ): Row => ({
+    key: body.id,
+    icon: itemIcons[kind],
+    title,
+    lastError,
+    queuedAt,
+  });
+  const rows = items
+    .filter(isOperation)
+    .map((item) => rowOf(item, describeOperation(item, haul).title));
+  if (pings.oldestAt !== null) {
+    rows.push({
+      key: "pings",
+      icon: "navigate-outline",
+      title: plural(pings.count, "position"),
+      // Pings are not tried until their shift has gone, so its trouble is theirs.
+      lastError:
+        pings.lastError ??
+        items.find(({ kind }) => kind === "shift")?.lastError ??
+        null,
+      queuedAt: pings.oldestAt,
+    });
+  }
+  const messages = items.filter(({ kind }) => kind === "message");
+  if (messages[0])
+    rows.push(rowOf(messages[0], plural(messages.length, "message")));
+  return rows;
+}
+
+export function WaitingList({
+  items,
+  now,
+}: {
+  items: readonly QueueItem[];
+  now: number;
+}): ReactElement {
+  const haul = useHaul();
+  const { pings, syncing } = useQueue();
+  return (
+    <Panel divided>
+      {rowsOf(items, pings, haul).map(
+        ({ key, icon, title, lastError, queuedAt }) => (
+          <ListRow
+            key={key}
+            leading={<IconChip icon={icon} tone="warn" />}
+            title={title}
+            subtitle={lastError ?? (syncing ? "Sending" : "Waiting to send")}
+            trailing={
+              <Txt variant="small" tone="soft" tabular>
+                {now - queuedAt < MINUTE
+                  ? "Just now"
+                  : formatDuration(now - queuedAt)}
+              </Txt>
+            }
+          />
+        ),
+      )}
+    </Panel>
+  );
+}
