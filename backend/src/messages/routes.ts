@@ -7,18 +7,25 @@ import {
   sendBroadcast,
   sendMessage,
 } from "@milkshed/domain/endpoints/messages";
+import { byId } from "@milkshed/domain/endpoints/shapes";
 import type { Context } from "../http/context";
 import { broadcast } from "./broadcast";
 import { messagesSince, threadPage } from "./feed";
 import { conversations, countUnread } from "./inbox";
 import { markRead } from "./receipts";
 import { requireThreadAccess } from "./rows";
-import { storeMessage } from "./store";
+import { findSentMessage, storeMessage } from "./store";
 
 export function serveMessages(context: Context): void {
-  const { db, serve, onFrame } = context;
+  const { db, serve } = context;
 
-  serve(sendMessage, ({ actor, body }) => storeMessage(context, actor, body));
+  serve(sendMessage, ({ actor, body }) => storeMessage(context, actor, body), {
+    // A known id gets its stored message, whatever the rest of the body has become.
+    async onInvalid(actor, rawBody) {
+      const { data } = byId.safeParse(rawBody);
+      return (data && (await findSentMessage(db, actor, data.id))) ?? null;
+    },
+  });
 
   serve(pullMessages, ({ actor, query }) =>
     messagesSince(db, actor, query.since),
@@ -42,13 +49,5 @@ export function serveMessages(context: Context): void {
   serve(getThreadPage, async ({ actor, params, query }) => {
     requireThreadAccess(actor, params.id);
     return threadPage(db, params.id, query.before);
-  });
-
-  onFrame("message.send", async (data, actor) => {
-    await storeMessage(context, actor, sendMessage.body.parse(data));
-  });
-
-  onFrame("message.read", async (data, actor) => {
-    await markRead(context, actor, markMessagesRead.body.parse(data).ids);
   });
 }

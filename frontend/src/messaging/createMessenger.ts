@@ -5,10 +5,10 @@ import {
 import { isUnreadBy, THREAD_PAGE_SIZE } from "@milkshed/domain/threads";
 import { createStore, type ExtractState } from "zustand/vanilla";
 import type { Messenger } from "@/runtime/haulerRuntime";
-import { ServerError } from "@/services/server";
+import { isOutage, itemErrorOf } from "@/sync/failures";
 import type { HaulerParts } from "@/sync/haulerParts";
+import { createLane } from "@/sync/lane";
 import type { QueueState } from "@/sync/views";
-import { coalesce } from "./coalesce";
 import {
   bookmark,
   countUnread,
@@ -43,6 +43,7 @@ export async function createMessenger({
     messages: [],
     unread: 0,
     hasEarlier: false,
+    loaded: false,
   }));
   const listeners = new Set<(message: Message) => void>();
   const now = (): string => new Date(runtime.services.now()).toISOString();
@@ -50,8 +51,7 @@ export async function createMessenger({
 
   // Having no signal is routine, and the next catch-up makes it good.
   function report(error: unknown): void {
-    if (!(error instanceof ServerError && error.status === 0))
-      runtime.report("messages", error);
+    if (!isOutage(itemErrorOf(error).code)) runtime.report("messages", error);
   }
 
   async function refresh(): Promise<void> {
@@ -67,6 +67,7 @@ export async function createMessenger({
       messages: threadMessages(stored.slice(-count), waiting, user),
       unread,
       hasEarlier: stored.length > count || Boolean(mark?.floor),
+      loaded: mark !== null,
     });
   }
 
@@ -82,8 +83,8 @@ export async function createMessenger({
     }
   }
 
-  const sendReceipts = coalesce(() => exchange.sendReceipts().catch(report));
-  const pull = coalesce(() =>
+  const sendReceipts = createLane(() => exchange.sendReceipts().catch(report));
+  const pull = createLane(() =>
     exchange.pull(announce).finally(refresh).catch(report),
   );
 

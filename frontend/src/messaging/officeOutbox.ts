@@ -3,7 +3,7 @@ import type { Message, MessageInput } from "@milkshed/domain/records/message";
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type CallServer, ServerError } from "@/services/server";
-import { coalesce } from "./coalesce";
+import { createLane } from "@/sync/lane";
 
 export interface WaitingMessage {
   message: MessageInput;
@@ -46,7 +46,7 @@ export function createOfficeOutbox({
   }));
   let lastSequence = 0;
 
-  const reload = coalesce(async () => {
+  async function reload(): Promise<void> {
     const keys = (await storage.getAllKeys()).filter((key) =>
       key.startsWith(prefix),
     );
@@ -57,7 +57,7 @@ export function createOfficeOutbox({
     waiting.sort((a, b) => a.sequence - b.sequence);
     lastSequence = Math.max(lastSequence, waiting.at(-1)?.sequence ?? 0);
     store.setState({ waiting });
-  });
+  }
 
   const keep = (entry: WaitingMessage): Promise<void> =>
     storage
@@ -77,7 +77,7 @@ export function createOfficeOutbox({
     }
   }
 
-  const flush = coalesce(async () => {
+  const flush = createLane(async () => {
     try {
       await reload();
       for (const entry of store.getState().waiting)

@@ -32,6 +32,8 @@ export interface Messenger {
     messages: ThreadMessage[];
     unread: number;
     hasEarlier: boolean;
+    /** False on a new phone until the newest page has come. */
+    loaded: boolean;
   }>;
   send(body: string): Promise<void>;
   markRead(ids: string[]): Promise<void>;

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { EmptyState } from "@/components/EmptyState";
+import { LoadingState } from "@/components/LoadingState";
 import { Screen } from "@/components/Screen";
 import { StatusPill } from "@/components/StatusPill";
 import { useHauler } from "@/hooks/useHauler";
@@ -15,7 +16,7 @@ import { QuickReplies } from "./QuickReplies";
 export function MessagesScreen(): ReactElement {
   const user = useUser();
   const { messenger, drafts, queue } = useHauler();
-  const { messages, hasEarlier } = useStore(messenger.store);
+  const { messages, hasEarlier, loaded } = useStore(messenger.store);
   const online = useStore(queue, (state) => state.online);
   const typing = useKeyboardOpen();
 
@@ -49,15 +50,26 @@ export function MessagesScreen(): ReactElement {
         hasEarlier={hasEarlier}
         onLoadEarlier={messenger.loadEarlier}
         onSeen={messenger.markRead}
-        empty={
-          <EmptyState
-            icon="chatbubbles-outline"
-            title="No messages yet"
-            body="Write to the office here. With no signal, your message waits on this phone and goes by itself."
-          />
-        }
+        empty={<EmptyThread loaded={loaded} online={online} />}
       />
     </Screen>
+  );
+}
+
+function EmptyThread({
+  loaded,
+  online,
+}: {
+  loaded: boolean;
+  online: boolean;
+}): ReactElement {
+  if (!loaded && online) return <LoadingState label="Loading messages" />;
+  return (
+    <EmptyState
+      icon={loaded ? "chatbubbles-outline" : "cloud-offline-outline"}
+      title={loaded ? "No messages yet" : "Earlier messages need a signal"}
+      body="Write to the office here. With no signal, your message waits on this phone and goes by itself."
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import type { Conversation } from "@milkshed/domain/endpoints/messages";
 import { searchKey } from "@milkshed/domain/search";
 import { dayOf } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
@@ -61,14 +61,12 @@ export function ConversationList({
 
   return (
     <Panel style={[styles.panel, compact ? styles.whole : styles.beside]}>
-      <View style={styles.search}>
-        <SearchBox
-          label="Search haulers"
-          placeholder="Search haulers"
-          value={q}
-          onChange={(text) => setParams({ q: text })}
-        />
-      </View>
+      <SearchBox
+        label="Search haulers"
+        style={styles.search}
+        value={q}
+        onChange={(text) => setParams({ q: text })}
+      />
       <FlatList
         role="group"
         aria-label="Haulers"
