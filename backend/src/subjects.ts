@@ -1,3 +1,6 @@
+import { serveBoard } from "./board/routes";
+import { serveRoutes } from "./routes/routes";
+import { serveMessageFrames } from "./messages/frames";
 import { serveFleet } from "./fleet/routes";
 import { serveHeld } from "./held/routes";
 import { serveSync } from "./sync/routes";
@@ -18,4 +21,7 @@ export const subjects: ((context: Context) => void)[] = [
   serveSync,
   serveHeld,
   serveFleet,
+  serveMessageFrames,
+  serveRoutes,
+  serveBoard,
 ];

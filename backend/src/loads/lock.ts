@@ -14,10 +14,12 @@ export interface LockedLoad {
   status: LoadStatus;
   totalLbs: number;
   scaleLbs: number;
-  /** The greater of what the hauler knew and what the office now says, so that a change refuses nothing. */
   capacityLbs: number;
   truck: { active: boolean; capacityLbs: number };
 }
+
+/** The greater of what the hauler knew and what the office now says, so that a change refuses nothing. */
+export const workingCapacity = sql<number>`greatest(${shifts.capacityLbs}, ${trucks.capacityLbs})`;
 
 const lock = prepared((db) =>
   db
@@ -27,11 +29,11 @@ const lock = prepared((db) =>
       status: loads.status,
       totalLbs: loads.totalLbs,
       scaleLbs: loads.scaleLbs,
+      capacityLbs: workingCapacity,
       shift: {
         id: shifts.id,
         haulerId: shifts.haulerId,
         abandonedAt: shifts.abandonedAt,
-        capacityLbs: shifts.capacityLbs,
       },
       truck: { active: trucks.active, capacityLbs: trucks.capacityLbs },
     })
@@ -52,6 +54,5 @@ export async function lockLoad(work: Work, id: string): Promise<LockedLoad> {
   return {
     ...load,
     haulerId: shift.haulerId,
-    capacityLbs: Math.max(shift.capacityLbs, load.truck.capacityLbs),
   };
 }

@@ -147,10 +147,13 @@ export const routes = pgTable(
     formerHaulerIds: uuid().array().notNull().default([]),
     /** Stops that the office took off, which an offline hauler may still pick up. */
     formerStops: uuid().array().notNull().default([]),
+    /** Shared by a route and its repeats. */
+    seriesId: uuid().notNull().defaultRandom(),
   },
   (t) => [
     index("routes_date").on(t.date),
     index("routes_hauler").on(t.haulerId, t.date),
+    index("routes_series").on(t.seriesId, t.date),
     index("routes_feed").on(t.stamp, t.id),
   ],
 );
