@@ -1,0 +1,64 @@
+import {
+  checkHaulerMayChange,
+  scaleTotal,
+  varianceOf,
+} from "@milkshed/domain/loads";
+import type { Delivery } from "@milkshed/domain/records/delivery";
+import type { Plant } from "@milkshed/domain/records/masters";
+import type { Ticket } from "@milkshed/domain/records/ticket";
+import type { HaulView, LoadView } from "@/sync/views";
+
+/** The tickets or deliveries that have not been voided. */
+export function standing<Item extends { voided: boolean }>(
+  items: readonly Item[],
+): Item[] {
+  return items.filter(({ voided }) => !voided);
+}
+
+/** Each producer's pounds on a load, in the order they came aboard. */
+export function lbsByProducer(load: LoadView): Map<string, number> {
+  const shares = new Map<string, number>();
+  for (const { producerId, lbs } of standing(load.tickets))
+    shares.set(producerId, (shares.get(producerId) ?? 0) + lbs);
+  return shares;
+}
+
+/** The plant that the load's route usually goes to. */
+export function usualPlant(
+  { routes, plants }: Pick<HaulView, "routes" | "plants">,
+  load: LoadView,
+): Plant | undefined {
+  const routeId =
+    load.routeId ?? load.tickets.find((ticket) => ticket.routeId)?.routeId;
+  const plantId = routes.find(({ id }) => id === routeId)?.plantId;
+  return plants.find(({ id, active }) => active && id === plantId);
+}
+
+/** The ticket total less what has been unloaded. */
+export function lbsAboard(load: LoadView): number {
+  return Math.max(0, load.totalLbs - scaleTotal(load.deliveries));
+}
+
+/** One of the hauler's own recent tickets. */
+export function findTicket(
+  { loads }: Pick<HaulView, "loads">,
+  ticketId: string,
+): Ticket | undefined {
+  return loads
+    .flatMap(({ tickets }) => tickets)
+    .find(({ id }) => id === ticketId);
+}
+
+/** A delivery can be corrected until its load closes, and a refused one until it is settled. */
+export function mayCorrect(load: LoadView, delivery: Delivery): boolean {
+  return !checkHaulerMayChange(load.status) || delivery.syncState === "error";
+}
+
+/** Whether a split load has more left aboard than shrink explains. That is no variance until it closes. */
+export function isPartDelivered(load: LoadView): boolean {
+  const { lbs, flagged } = varianceOf(
+    load.totalLbs,
+    scaleTotal(load.deliveries),
+  );
+  return load.status === "delivering" && flagged && lbs < 0;
+}

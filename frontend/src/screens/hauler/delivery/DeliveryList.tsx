@@ -1,0 +1,54 @@
+import { formatLbs } from "@milkshed/domain/format";
+import { formatTime } from "@milkshed/domain/time";
+import type { ReactElement } from "react";
+import { IconChip } from "@/components/IconChip";
+import { ListRow } from "@/components/ListRow";
+import { Panel } from "@/components/Panel";
+import { syncLooks } from "@/constants/statuses";
+import { mayCorrect, standing } from "@/day/loads";
+import { plantName } from "@/day/names";
+import { useHaul } from "@/hooks/useHauler";
+import type { LoadView } from "@/sync/views";
+import { dotted } from "../dotted";
+
+interface DeliveryListProps {
+  load: LoadView;
+  onCorrect: (deliveryId: string) => void;
+}
+
+/** The parts of a load that have been unloaded. */
+export function DeliveryList({
+  load,
+  onCorrect,
+}: DeliveryListProps): ReactElement | null {
+  const haul = useHaul();
+  const deliveries = standing(load.deliveries);
+  if (deliveries.length === 0) return null;
+  return (
+    <Panel divided>
+      {deliveries.map((delivery) => {
+        const { label, tone, icon } = syncLooks[delivery.syncState];
+        const synced = delivery.syncState === "synced";
+        const correctable = mayCorrect(load, delivery);
+        return (
+          <ListRow
+            key={delivery.id}
+            title={plantName(haul, delivery.plantId)}
+            subtitle={dotted(
+              `Unloaded ${formatTime(delivery.unloadedAt, haul.dairy.timeZone)}`,
+              !synced && label,
+            )}
+            leading={
+              <IconChip icon={synced ? "checkmark" : icon} tone={tone} />
+            }
+            trailing={formatLbs(delivery.scaleLbs)}
+            accessibilityHint={
+              correctable ? "Corrects this delivery" : undefined
+            }
+            onPress={correctable ? () => onCorrect(delivery.id) : undefined}
+          />
+        );
+      })}
+    </Panel>
+  );
+}

@@ -1,0 +1,46 @@
+import { formatLbs, formatTemperature } from "@milkshed/domain/format";
+import type { Dairy } from "@milkshed/domain/records/masters";
+import { skipReasonLabels } from "@milkshed/domain/stops";
+import { formatTime } from "@milkshed/domain/time";
+import type { StopView } from "@/sync/views";
+import { dotted } from "../dotted";
+
+export function tanksLeft({ pickups, tankCount }: StopView): number {
+  return Math.max(
+    0,
+    tankCount - new Set(pickups.map(({ tankId }) => tankId)).size,
+  );
+}
+
+/** The line under a stop's name. */
+export function describeStop(
+  stop: StopView,
+  distance: string | null,
+  dairy: Dairy,
+): string {
+  const { pickups, skip, expectedLbs, tankCount } = stop;
+  const last = pickups.at(-1);
+  if (last) {
+    const left = tanksLeft(stop);
+    return dotted(
+      formatLbs(pickups.reduce((sum, { lbs }) => sum + lbs, 0)),
+      left > 0
+        ? `${tankCount - left} of ${tankCount} tanks`
+        : formatTime(last.pickedAt, dairy.timeZone),
+    );
+  }
+  if (skip?.skipReason) {
+    return dotted(
+      skipReasonLabels[skip.skipReason],
+      skip.tempC !== null &&
+        formatTemperature(skip.tempC, dairy.temperatureUnit),
+      distance,
+    );
+  }
+  return dotted(
+    !stop.planned && "Unplanned",
+    distance,
+    expectedLbs !== null && `usually ${formatLbs(expectedLbs)}`,
+    tankCount > 1 && `${tankCount} tanks`,
+  );
+}
