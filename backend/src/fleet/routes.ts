@@ -16,7 +16,8 @@ export function serveFleet(context: Context): void {
 
   serve(getFleet, async () => {
     const haulers = await readHaulers(db, now());
-    return { haulers, figures: await readFigures(db, now(), haulers) };
+    const figures = await readFigures(db, now(), haulers);
+    return { haulers, figures, now: now() };
   });
 
   serve(getJourney, ({ params }) => readJourney(db, now(), params.id));

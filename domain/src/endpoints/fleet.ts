@@ -48,6 +48,8 @@ export const getFleet = endpoint({
   reply: z.object({
     haulers: z.array(fleetHaulerSchema),
     figures: figuresSchema,
+    /** The server's time, for telling a ping's age on a computer whose clock is off. */
+    now: z.string(),
   }),
 });
 
