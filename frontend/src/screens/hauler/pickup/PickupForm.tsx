@@ -1,4 +1,4 @@
-import { roomFor } from "@milkshed/domain/loads";
+import { roomFor, ticketTotal } from "@milkshed/domain/loads";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -50,12 +50,15 @@ export function PickupForm({
   const [noteAsked, setNoteAsked] = useState(false);
 
   const own = findTicket(haul, ticketId);
-  const ownLbs = own?.ticket.lbs ?? 0;
+  const ownLbs = own ? ticketTotal([own.ticket]) : 0;
   const load = own?.load ??
     haul.load ?? { capacityLbs: haul.shift?.capacityLbs ?? 0, totalLbs: 0 };
   const sampleCheck = useSampleCheck({
     ticketId,
-    ownCode: before?.syncState === "synced" ? before.sampleBarcode : null,
+    ownCode:
+      before?.syncState === "synced" && !before.voided
+        ? before.sampleBarcode
+        : null,
     findLocally: (code) => masters.sampleOn(code, ticketId),
     hasSignal: () => queue.getState().online,
   });

@@ -18,7 +18,7 @@ export function SentBackNotice({
         body={refusal}
       />
     );
-  if (ticket.reviewState !== "rejected" || ticket.voided) return null;
+  if (ticket.reviewState !== "rejected") return null;
   return (
     <Notice
       tone="danger"

@@ -101,7 +101,9 @@ export function whyLocked(
   haul: HaulView,
   { ticket, load }: SavedTicket,
 ): string | null {
-  if (ticket.voided) return refusals.already_voided[1];
+  // The office undoes a void by returning the ticket.
+  if (ticket.voided && ticket.reviewState !== "rejected")
+    return refusals.already_voided[1];
   if (haul.refusals[ticket.id]) return null;
   return checkHaulerMayChange(load.status, ticket)?.message ?? null;
 }
@@ -121,7 +123,7 @@ export function isSentBack({
   reviewState,
   syncState,
 }: Ticket): boolean {
-  return !voided && (reviewState === "rejected" || syncState === "error");
+  return reviewState === "rejected" || (syncState === "error" && !voided);
 }
 
 /** The next tank to pump, while the hauler is still at the farm of the load's newest ticket. */

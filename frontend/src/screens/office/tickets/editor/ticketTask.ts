@@ -1,0 +1,47 @@
+import type { HeldItem } from "@milkshed/domain/endpoints/held";
+import type { Ticket, TicketEntry } from "@milkshed/domain/records/ticket";
+
+/** What the office opened the editor for. Without `roomLbs`, only the server checks the truck's capacity. */
+export type TicketTask = { roomLbs?: number } & (
+  | { kind: "edit"; ticket: Omit<Ticket, "syncState"> }
+  | { kind: "held"; item: HeldItem }
+  | { kind: "paper"; loadId: string; day?: string }
+);
+
+/** The version of a ticket that a correction starts from. */
+export interface Base {
+  ticketId: string;
+  version: string;
+  entry: TicketEntry | null;
+}
+
+export function baseOf(task: TicketTask): Base | null {
+  if (task.kind === "paper") return null;
+  return task.kind === "edit"
+    ? {
+        ticketId: task.ticket.id,
+        version: task.ticket.version,
+        entry: task.ticket,
+      }
+    : {
+        ticketId: task.item.subjectId,
+        version: task.item.id,
+        entry: task.item.ticket,
+      };
+}
+
+export function isSameEntry(a: TicketEntry, b: TicketEntry): boolean {
+  const fields = [
+    "tankId",
+    "chartId",
+    "reading",
+    "endReading",
+    "tempC",
+    "sampleBarcode",
+    "note",
+  ] as const;
+  return (
+    Date.parse(a.pickedAt) === Date.parse(b.pickedAt) &&
+    fields.every((field) => (a[field] ?? null) === (b[field] ?? null))
+  );
+}
