@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useOfficeLayout } from "@/hooks/useOfficeLayout";
+import type { OfficeParams } from "@/navigation/params";
+import { OfficeMenu } from "./frame/OfficeMenu";
+import { OfficeProviders } from "./frame/OfficeProviders";
+import { PageFrame } from "./frame/PageFrame";
+import { InboxScreen } from "./inbox/InboxScreen";
+import { LiveMapScreen } from "./map/LiveMapScreen";
+
+const Pages = createBottomTabNavigator<OfficeParams>();
+
+export default function OfficeApp(): ReactElement {
+  const { folded } = useOfficeLayout();
+  return (
+    <OfficeProviders>
+      <Pages.Navigator
+        backBehavior="fullHistory"
+        tabBar={(bar) => <OfficeMenu {...bar} />}
+        screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: folded ? "top" : "left",
+        }}
+      >
+        <Pages.Screen name="LiveMap" component={LiveMapScreen} />
+        <Pages.Screen name="Inbox" component={InboxScreen} />
+      </Pages.Navigator>
+    </OfficeProviders>
+  );
+}
