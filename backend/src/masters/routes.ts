@@ -1,14 +1,23 @@
+import {
+  importProducers,
+  previewChart,
+  previewImport,
+} from "@milkshed/domain/endpoints/master-files";
 import * as masters from "@milkshed/domain/endpoints/masters";
 import {
   getChart,
   pullMasters,
   pullTodaysMasters,
 } from "@milkshed/domain/endpoints/sync";
+import { readChartFile } from "@milkshed/domain/files/chart-file";
+import { readFarmFile } from "@milkshed/domain/files/farm-file";
 import { readTogether } from "../db/database";
 import type { Context } from "../http/context";
+import { readTable } from "./csv";
 import { readDairy, saveDairy } from "./dairy";
 import { readFarm, readTankDetail, searchFarms, searchTanks } from "./farms";
 import { readFeed, readTodaysMasters } from "./feed";
+import { applyImport, prepareImport } from "./import";
 import { addPlant, changePlant, readPlants } from "./plants";
 import { addProducer, changeProducer } from "./producers";
 import { readSummary } from "./summary";
@@ -75,4 +84,14 @@ export function serveMasters({ db, now, serve, publish }: Context): void {
   serve(masters.updateTruck, ({ params, body }) =>
     commit((write) => changeTruck(write, params.id, body)),
   );
+
+  serve(previewChart, async ({ body }) => readChartFile(readTable(body)));
+  serve(previewImport, async ({ body }) => {
+    const file = readFarmFile(readTable(body));
+    return (await readTogether(db, (tx) => prepareImport(tx, file))).preview;
+  });
+  serve(importProducers, async ({ query, body }) => {
+    const file = readFarmFile(readTable(body));
+    return commit((write) => applyImport(write, file, query.fingerprint));
+  });
 }

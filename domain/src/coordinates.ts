@@ -1,0 +1,20 @@
+import { parseDecimal, type Typed } from "./typed-numbers";
+
+const compass = { lat: /^[NS]|[NS]$/i, lng: /^[EW]|[EW]$/i };
+const examples = { lat: "44.668", lng: "-90.171" };
+
+/** Decimal degrees, with a sign or with a compass letter: "-90.17" or "90.17° W". */
+export function parseCoordinate(typed: string, axis: "lat" | "lng"): Typed {
+  const text = typed.trim();
+  if (text === "") return parseDecimal(text);
+  const letter = compass[axis].exec(text)?.[0];
+  const { value } = parseDecimal(
+    text
+      .replace(compass[axis], "")
+      .trim()
+      .replace(/^\+|°$/g, ""),
+  );
+  if (value === undefined || (letter && value < 0))
+    return { error: `Enter decimal degrees, such as ${examples[axis]}` };
+  return { value: letter && /[SW]/i.test(letter) ? -value : value };
+}
