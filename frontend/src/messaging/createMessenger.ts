@@ -7,7 +7,7 @@ import { createStore, type ExtractState } from "zustand/vanilla";
 import type { Messenger } from "@/runtime/haulerRuntime";
 import { isOutage, itemErrorOf } from "@/sync/failures";
 import type { HaulerParts } from "@/sync/haulerParts";
-import { createLane } from "@/sync/lane";
+import { coalesce } from "./coalesce";
 import type { QueueState } from "@/sync/views";
 import {
   bookmark,
@@ -83,8 +83,8 @@ export async function createMessenger({
     }
   }
 
-  const sendReceipts = createLane(() => exchange.sendReceipts().catch(report));
-  const pull = createLane(() =>
+  const sendReceipts = coalesce(() => exchange.sendReceipts().catch(report));
+  const pull = coalesce(() =>
     exchange.pull(announce).finally(refresh).catch(report),
   );
 

@@ -3,7 +3,7 @@ import type { Message, MessageInput } from "@milkshed/domain/records/message";
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type CallServer, ServerError } from "@/services/server";
-import { createLane } from "@/sync/lane";
+import { coalesce } from "./coalesce";
 
 export interface WaitingMessage {
   message: MessageInput;
@@ -77,7 +77,7 @@ export function createOfficeOutbox({
     }
   }
 
-  const flush = createLane(async () => {
+  const flush = coalesce(async () => {
     try {
       await reload();
       for (const entry of store.getState().waiting)
