@@ -1,3 +1,5 @@
+import { serveExports } from "./exports/routes";
+import { serveReview } from "./review/routes";
 import { serveBoard } from "./board/routes";
 import { serveRoutes } from "./routes/routes";
 import { serveMessageFrames } from "./messages/frames";
@@ -24,4 +26,6 @@ export const subjects: ((context: Context) => void)[] = [
   serveMessageFrames,
   serveRoutes,
   serveBoard,
+  serveReview,
+  serveExports,
 ];

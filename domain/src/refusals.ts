@@ -69,6 +69,7 @@ export const refusals = {
   nobody_on_shift: [422, "Nobody is on shift right now."],
 
   // Export
+  already_exported: [422, "This ticket has been exported. Edit or void it."],
   nothing_to_export: [422, "No approved tickets are waiting in these dates."],
   export_running: [409, "Another export is running. Wait for it to finish."],
 } as const satisfies Record<string, readonly [number, string]>;

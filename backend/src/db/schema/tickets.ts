@@ -50,6 +50,10 @@ export const tickets = pgTable(
     index("tickets_route").on(t.routeId),
     index("tickets_tank").on(t.tankId, t.pickedAt),
     index("tickets_review").on(t.reviewState, t.pickedAt),
+    // Few tickets are flagged, so this one costs intake next to nothing.
+    index("tickets_flagged")
+      .on(t.reviewState, t.pickedAt)
+      .where(sql`${t.flags} <> '{}' and ${t.reviewState} <> 'exported'`),
     check("tickets_review_state", oneOf(t.reviewState, reviewStates)),
     check(
       "tickets_pounds",
