@@ -1,6 +1,6 @@
 import type { Shift } from "@milkshed/domain/records/shift";
 import { isUsable, notAfter } from "@milkshed/domain/tracking/cadence";
-import { isNoNewer, isStale } from "@milkshed/domain/tracking/distrust";
+import { isStale } from "@milkshed/domain/tracking/distrust";
 import { createStore } from "zustand/vanilla";
 import type { Tracker } from "@/runtime/haulerRuntime";
 import type { Fix } from "@/services/location";
@@ -69,7 +69,8 @@ export async function createTracker(parts: HaulerParts): Promise<Tracker> {
     const now = services.now();
     for (const fix of fixes.filter(isUsable).map((raw) => notAfter(raw, now))) {
       const shown = store.getState().fix;
-      if (!shown || shown.at >= now || !isNoNewer(fix, shown))
+      // The one shown is in the future when the clock has been set back.
+      if (!shown || fix.at >= shown.at || shown.at > now)
         store.setState({ fix });
     }
   }
