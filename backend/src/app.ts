@@ -4,6 +4,7 @@ import rateLimit from "@fastify/rate-limit";
 import { Refusal } from "@milkshed/domain/refusals";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 import { registerAccessTokens } from "./auth/access-tokens";
+import { startPruning } from "./fleet/pruning";
 import type { Context } from "./http/context";
 import { replyWithError } from "./http/errors";
 import { MAX_REQUESTS_PER_MINUTE } from "./http/limits";
@@ -74,6 +75,7 @@ export async function buildApp(
     serve: createServe(app, authenticate),
   };
   for (const serveSubject of subjects) serveSubject(context);
+  startPruning(app, services);
   if (webRoot) await serveWebApp(app, webRoot);
   return app;
 }

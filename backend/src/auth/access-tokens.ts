@@ -1,11 +1,12 @@
 import jwt from "@fastify/jwt";
 import { Refusal } from "@milkshed/domain/refusals";
+import { SECOND } from "@milkshed/domain/time";
 import { and, eq, sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { Database } from "../db/database";
 import { sessions, users } from "../db/schema/accounts";
 import type { Bearer } from "../http/context";
-import { ACCESS_TOKEN_SECONDS } from "./lifetimes";
+import { ACCESS_TOKEN_LIFE } from "./lifetimes";
 
 /** Whose access token this is. It refuses one that is forged, expired or signed out. */
 export type Authenticate = (token: string | undefined) => Promise<Bearer>;
@@ -30,7 +31,7 @@ export async function registerAccessTokens(
 ): Promise<Authenticate> {
   await app.register(jwt, {
     secret,
-    sign: { algorithm: "HS256", expiresIn: ACCESS_TOKEN_SECONDS },
+    sign: { algorithm: "HS256", expiresIn: ACCESS_TOKEN_LIFE / SECOND },
     verify: { algorithms: ["HS256"], cache: 5000 },
   });
 

@@ -6,7 +6,7 @@ import { transaction } from "../db/database";
 import { passwordCodes, users } from "../db/schema/accounts";
 import type { Services } from "../services";
 import { lockUser } from "../users/accounts";
-import { secondsAfter } from "./lifetimes";
+import { later } from "./lifetimes";
 import { replacePassword } from "./passwords";
 import { matchesHash, slowHash } from "./secrets";
 
@@ -16,13 +16,13 @@ const CODE_TRIES = 5;
 export async function issueCode(
   { db, now }: Services,
   userId: string,
-  lifeSeconds: number,
+  life: number,
 ): Promise<string> {
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
   const fresh = {
     codeHash: await slowHash(code),
     triesLeft: CODE_TRIES,
-    expiresAt: secondsAfter(now(), lifeSeconds),
+    expiresAt: later(now(), life),
   };
   await db
     .insert(passwordCodes)

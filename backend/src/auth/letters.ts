@@ -1,10 +1,11 @@
 import { RESET_CODE_MINUTES } from "@milkshed/domain/endpoints/auth";
 import type { User } from "@milkshed/domain/records/user";
+import { DAY, MINUTE } from "@milkshed/domain/time";
 import { and, eq } from "drizzle-orm";
 import { users } from "../db/schema/accounts";
 import type { Services } from "../services";
 import { issueCode } from "./codes";
-import { DAY, INVITATION_DAYS, MINUTE } from "./lifetimes";
+import { INVITATION_DAYS } from "./lifetimes";
 
 function write(
   services: Services,

@@ -1,11 +1,10 @@
-export const MINUTE = 60;
-export const DAY = 24 * 60 * MINUTE;
+import { DAY, MINUTE } from "@milkshed/domain/time";
 
-export const ACCESS_TOKEN_SECONDS = 15 * MINUTE;
+export const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 /** A session ends after this long without a refresh. */
-export const SESSION_SECONDS = 90 * DAY;
+export const SESSION_LIFE = 90 * DAY;
 export const INVITATION_DAYS = 7;
 
-export function secondsAfter(instant: string, seconds: number): string {
-  return new Date(Date.parse(instant) + seconds * 1000).toISOString();
+export function later(instant: string, milliseconds: number): string {
+  return new Date(Date.parse(instant) + milliseconds).toISOString();
 }

@@ -1,6 +1,7 @@
 import type { CookieSerializeOptions } from "@fastify/cookie";
+import { SECOND } from "@milkshed/domain/time";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { SESSION_SECONDS } from "./lifetimes";
+import { SESSION_LIFE } from "./lifetimes";
 
 const NAME = "milkshed_refresh";
 
@@ -17,7 +18,7 @@ export function readRefreshCookie(request: FastifyRequest): string | undefined {
 }
 
 export function setRefreshCookie(reply: FastifyReply, token: string): void {
-  reply.setCookie(NAME, token, { ...scope, maxAge: SESSION_SECONDS });
+  reply.setCookie(NAME, token, { ...scope, maxAge: SESSION_LIFE / SECOND });
 }
 
 export function clearRefreshCookie(reply: FastifyReply): void {

@@ -59,6 +59,11 @@ export function serveAuth(context: Context): void {
   });
 
   serve(refreshAccess, async ({ body, request, reply }) => {
+    if (!body.refreshToken && !body.cookieKey)
+      throw new Refusal("invalid", {
+        field: "refreshToken",
+        message: "Refresh token: Required.",
+      });
     const token = body.refreshToken ?? readRefreshCookie(request) ?? "";
     const renewed = await renewSession(db, token, now(), body.cookieKey);
     if (!renewed) throw new Refusal("signed_out");

@@ -4,7 +4,7 @@ import * as value from "@milkshed/domain/values";
 import { and, eq, getTableColumns, gt, lt, ne } from "drizzle-orm";
 import type { Queryable } from "../db/database";
 import { sessions, users } from "../db/schema/accounts";
-import { secondsAfter, SESSION_SECONDS } from "./lifetimes";
+import { later, SESSION_LIFE } from "./lifetimes";
 import { digest, randomSecret } from "./secrets";
 
 export interface NewSession {
@@ -31,7 +31,7 @@ export async function startSession(
     id: sessionId,
     userId,
     tokenHash: hashOf(refreshToken, cookieKey),
-    expiresAt: secondsAfter(now, SESSION_SECONDS),
+    expiresAt: later(now, SESSION_LIFE),
   });
   return { sessionId, refreshToken };
 }
@@ -45,7 +45,7 @@ export async function renewSession(
 ): Promise<(User & { sessionId: string }) | undefined> {
   const [renewed] = await db
     .update(sessions)
-    .set({ expiresAt: secondsAfter(now, SESSION_SECONDS) })
+    .set({ expiresAt: later(now, SESSION_LIFE) })
     .from(users)
     .where(
       and(

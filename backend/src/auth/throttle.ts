@@ -1,24 +1,25 @@
 import { Refusal } from "@milkshed/domain/refusals";
+import { DAY, HOUR, MINUTE, SECOND } from "@milkshed/domain/time";
 import { eq, lt } from "drizzle-orm";
 import { only, type Queryable, transaction } from "../db/database";
 import { throttles } from "../db/schema/accounts";
 import type { Services } from "../services";
-import { DAY, MINUTE, secondsAfter } from "./lifetimes";
+import { later } from "./lifetimes";
 import { digest } from "./secrets";
 
 const FREE_TRIES = 5;
 
-/** The seconds to wait once the free tries are used. The wait doubles with each further try. */
+/** The wait once the free tries are used. It doubles with each further try. */
 const waits = {
-  password: { first: 15, longest: 15 * MINUTE },
-  mail: { first: 5 * MINUTE, longest: 60 * MINUTE },
+  password: { first: 15 * SECOND, longest: 15 * MINUTE },
+  mail: { first: 5 * MINUTE, longest: HOUR },
 };
 type Action = keyof typeof waits;
 
 const keyOf = (action: Action, email: string): string =>
   digest(`${action} ${email}`);
 
-function secondsToWait(
+function waitLeft(
   action: Action,
   tries: number,
   lastTryAt: string,
@@ -27,11 +28,11 @@ function secondsToWait(
   if (tries < FREE_TRIES) return 0;
   const { first, longest } = waits[action];
   const wait = Math.min(first * 2 ** (tries - FREE_TRIES), longest);
-  return wait - (Date.parse(now) - Date.parse(lastTryAt)) / 1000;
+  return wait - (Date.parse(now) - Date.parse(lastTryAt));
 }
 
-function tooSoon(seconds: number): Refusal {
-  const minutes = Math.ceil(seconds / MINUTE);
+function tooSoon(wait: number): Refusal {
+  const minutes = Math.ceil(wait / MINUTE);
   return new Refusal("too_many_requests", {
     message: `Too many tries. Wait ${minutes > 1 ? `${minutes} minutes` : "a minute"} and try again.`,
   });
@@ -49,9 +50,7 @@ export async function recordTry(
   { succeeded = false } = {},
 ): Promise<void> {
   const key = keyOf(action, email);
-  await db
-    .delete(throttles)
-    .where(lt(throttles.lastTryAt, secondsAfter(now(), -DAY)));
+  await db.delete(throttles).where(lt(throttles.lastTryAt, later(now(), -DAY)));
   await transaction(db, async (tx) => {
     const { tries, lastTryAt } = only(
       await tx
@@ -60,7 +59,7 @@ export async function recordTry(
         .onConflictDoUpdate({ target: throttles.key, set: { key } })
         .returning(),
     );
-    const wait = secondsToWait(action, tries, lastTryAt, now());
+    const wait = waitLeft(action, tries, lastTryAt, now());
     if (wait > 0) throw tooSoon(wait);
     if (succeeded) return forgetTries(tx, action, email);
     await tx

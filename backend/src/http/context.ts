@@ -20,8 +20,10 @@ export interface Bearer extends Actor {
   sessionId: string;
 }
 
+type ActorOf<E extends Endpoint> = E["access"] extends "public" ? null : Bearer;
+
 export type Call<E extends Endpoint> = ParsedOf<E> & {
-  actor: E["access"] extends "public" ? null : Bearer;
+  actor: ActorOf<E>;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -33,7 +35,7 @@ export type Handler<E extends Endpoint> = (
 export interface ServeOptions<E extends Endpoint> {
   /** Called when the body fails its schema. It gives the reply to send, or null to refuse as usual. */
   onInvalid?: (
-    actor: Call<E>["actor"],
+    actor: ActorOf<E>,
     rawBody: unknown,
   ) => Promise<ReplyOf<E> | null>;
 }

@@ -13,7 +13,7 @@ const NETWORK_DOWN = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/;
 const DRIVER_GAVE_UP =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .+ not queryable)/;
 
-function databaseIsDown(error: unknown): boolean {
+export function databaseIsDown(error: unknown): boolean {
   const state = postgresError(error)?.code;
   if (state) return SERVER_AWAY.test(state);
   if (!(error instanceof Error)) return false;

@@ -42,7 +42,12 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: "Milkshed API", version: "1.0.0" },
+      info: {
+        title: "Milkshed API",
+        version: "1.0.0",
+        description:
+          "Sign in with POST /auth/login, and send its access token as a bearer token. `x-access` says who may call each route. Live events come over a WebSocket at /ws?token=, as `{type, data}` frames.",
+      },
       components: {
         securitySchemes: {
           accessToken: { type: "http", scheme: "bearer", bearerFormat: "JWT" },

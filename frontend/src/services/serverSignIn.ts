@@ -110,12 +110,9 @@ export function serverSignIn({
       return user;
     },
     async accessToken() {
-      if (!current) return null;
-      return (
-        current.accessToken ??
-        (await vault.read().catch(vaultLocked))?.accessToken ??
-        null
-      );
+      if (current?.accessToken) return current.accessToken;
+      if (!isCurrent((await cached.read())?.user)) return null;
+      return (await vault.read().catch(vaultLocked))?.accessToken ?? null;
     },
     refresh,
     signOut,
