@@ -30,6 +30,6 @@ export function truckName(
 export function greeting(name: string, now: number, timeZone: string): string {
   const clock = clockOf(now, timeZone);
   const part =
-    clock < "12:00" ? "Morning" : clock < "17:00" ? "Afternoon" : "Evening";
+    clock < "12:00" ? "Morning" : clock < "17:00" ? "Hello" : "Evening";
   return `${part}, ${name.split(" ")[0]}`;
 }

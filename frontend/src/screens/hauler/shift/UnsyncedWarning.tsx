@@ -1,19 +1,18 @@
-import { plural } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/Notice";
-import { useQueue } from "@/hooks/useHauler";
+import { useUnsynced } from "../sync/useUnsynced";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
 export function UnsyncedWarning(): ReactElement | null {
   const navigation = useHaulerNavigation();
-  const { items } = useQueue();
-  if (items.length === 0) return null;
+  const { label, urgent } = useUnsynced();
+  if (!label) return null;
   return (
     <Notice
-      tone="warn"
+      tone={urgent ? "alarm" : "warn"}
       icon="cloud-offline-outline"
-      title={`${plural(items.length, "item")} not synced`}
-      body="All is saved on this phone. Find a signal before you put it away, so that the office gets it."
+      title={label}
+      body="Everything is saved on this phone. Find a signal before you put it away, so that the office gets it."
       onPress={() => navigation.navigate("SyncQueue")}
     />
   );

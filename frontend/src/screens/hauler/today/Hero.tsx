@@ -9,6 +9,7 @@ import { radius, space } from "@/constants/metrics";
 import { truckName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
 import { themedStyles } from "@/hooks/useTheme";
+import { TrackingPill } from "../tracking/TrackingPill";
 import type { HeroContent } from "./heroContent";
 
 export function Hero({
@@ -24,13 +25,13 @@ export function Hero({
 
   return (
     <View style={[styles.hero, shift && styles.onShift]}>
-      <View style={styles.status}>
+      <View style={styles.line}>
         <Icon
           name={shift ? "ellipse" : "ellipse-outline"}
           size={10}
           tone={ink}
         />
-        <Txt variant="label" tone={ink} style={styles.state}>
+        <Txt variant="label" tone={ink} style={styles.fill}>
           {shift ? `On shift · ${truckName(haul, shift.truckId)}` : "Off shift"}
         </Txt>
         {shift && (
@@ -43,9 +44,12 @@ export function Hero({
         <Txt variant="heading" tone={ink}>
           {title}
         </Txt>
-        <Txt variant="small" tone={ink}>
-          {detail}
-        </Txt>
+        <View style={styles.line}>
+          <Txt variant="small" tone={ink} style={styles.fill}>
+            {detail}
+          </Txt>
+          <TrackingPill />
+        </View>
       </View>
       <ActionButton {...action} variant={shift ? "light" : "primary"} />
       {aside && (
@@ -68,8 +72,8 @@ const useStyles = themedStyles((p, m) =>
       backgroundColor: p.idle,
     },
     onShift: { backgroundColor: p.brand, boxShadow: `0 6px 16px ${p.shadow}` },
-    status: { flexDirection: "row", alignItems: "center", gap: 6 },
-    state: { flex: 1 },
+    line: { flexDirection: "row", alignItems: "center", gap: 6 },
+    fill: { flex: 1 },
     aside: {
       minHeight: m.target,
       justifyContent: "center",

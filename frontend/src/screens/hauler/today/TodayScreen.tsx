@@ -1,7 +1,6 @@
 import { formatNumber } from "@milkshed/domain/format";
 import { dayOf, formatDay } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Caption } from "@/components/Caption";
 import { Screen } from "@/components/Screen";
@@ -20,7 +19,6 @@ import { SyncBanner } from "../sync/SyncBanner";
 import { SyncPill } from "../sync/SyncPill";
 import { TileRow } from "../TileRow";
 import { TrackingNotices } from "../tracking/TrackingNotices";
-import { TrackingPill } from "../tracking/TrackingPill";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useTruckPosition } from "../pickup/useTruckPosition";
 import { Hero } from "./Hero";
@@ -50,12 +48,7 @@ export function TodayScreen(): ReactElement {
     <Screen
       eyebrow={formatDay(today, "long")}
       title={greeting(user.name, now, dairy.timeZone)}
-      trailing={
-        <View style={styles.pills}>
-          <TrackingPill />
-          <SyncPill />
-        </View>
-      }
+      trailing={<SyncPill />}
       banner={<SyncBanner />}
       onRefresh={() => hauler.syncNow()}
     >
@@ -107,7 +100,3 @@ export function TodayScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { alignItems: "flex-end" },
-});
