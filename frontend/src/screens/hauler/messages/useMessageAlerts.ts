@@ -1,16 +1,15 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useHauler } from "@/hooks/useHauler";
 import { useRuntime } from "@/hooks/useRuntime";
 import { threadInView } from "@/messaging/threadInView";
 import { toastMessage } from "@/messaging/toastMessage";
-import type { HaulerParams } from "@/navigation/params";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 
 /** Shows each message from the office as a toast. A tap on that, or on a notification, opens the thread. */
 export function useMessageAlerts(): void {
   const runtime = useRuntime();
   const { messenger, notifications } = useHauler();
-  const navigation = useNavigation<NavigationProp<HaulerParams>>();
+  const navigation = useHaulerNavigation();
 
   useEffect(() => {
     const openThread = (): void =>

@@ -1,8 +1,9 @@
+import { plural } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { Notice } from "@/components/Notice";
 import { useHaul, useQueue } from "@/hooks/useHauler";
-import { plural } from "@milkshed/domain/format";
+import { useUnsynced } from "../sync/useUnsynced";
 import { type Leaving, useLeaving } from "./useLeaving";
 
 const wording = {
@@ -37,10 +38,10 @@ export function LeavingSheet({
   const { action, blocked, effect, offline } = wording[leaving];
   const leave = useLeaving()[leaving];
   const { shift } = useHaul();
-  const { online, items, pings } = useQueue();
-  const unsynced = items.length + pings.count;
+  const { pings } = useQueue();
+  const { online, blocksSignOut, label, urgent } = useUnsynced();
 
-  if (unsynced > 0) {
+  if (blocksSignOut) {
     return (
       <ConfirmSheet
         visible
@@ -55,9 +56,9 @@ export function LeavingSheet({
         onClose={onClose}
       >
         <Notice
-          tone="warn"
+          tone={urgent ? "alarm" : "warn"}
           icon="cloud-offline-outline"
-          title={`${plural(unsynced, "item")} not synced`}
+          title={label ?? `${plural(pings.count, "position")} not synced`}
         />
       </ConfirmSheet>
     );

@@ -9,6 +9,7 @@ import { Panel } from "@/components/Panel";
 import { StatusPill } from "@/components/StatusPill";
 import { useHauler } from "@/hooks/useHauler";
 import type { LocationPermission } from "@/services/location";
+import { explainLocation } from "../tracking/LocationExplainerSheet";
 import { type PermissionStatus, usePermission } from "./usePermission";
 
 const locationRows: Record<
@@ -38,7 +39,7 @@ export function PermissionsPanel(): ReactElement {
         on="Shared only while you are on shift"
         off="Off. Tickets save without a position and are flagged."
         {...locationRows[location]}
-        onFix={() => tracker.requestPermission()}
+        onFix={explainLocation}
       />
       <PermissionRow
         icon="camera-outline"
@@ -71,7 +72,7 @@ interface PermissionRowProps {
   /** What the permission is for, and what follows from going without it. */
   on: string;
   off: string;
-  onFix: () => Promise<unknown>;
+  onFix: () => unknown;
 }
 
 function PermissionRow({

@@ -1,5 +1,4 @@
 import { dayOf, formatMoment, formatTime } from "@milkshed/domain/time";
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -13,7 +12,7 @@ import { Txt } from "@/components/Txt";
 import { useDairy } from "@/hooks/useDairy";
 import { useQueue } from "@/hooks/useHauler";
 import { useNow } from "@/hooks/useNow";
-import type { HaulerParams } from "@/navigation/params";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 import { ChangePasswordSheet } from "@/screens/auth/ChangePasswordSheet";
 import { DisplayPanel } from "./DisplayPanel";
 import { LeavingSheet } from "./LeavingSheet";
@@ -32,7 +31,7 @@ function useLastSync(): string {
 }
 
 export function SettingsScreen(): ReactElement {
-  const navigation = useNavigation<NavigationProp<HaulerParams>>();
+  const navigation = useHaulerNavigation();
   const dairy = useDairy();
   const lastSync = useLastSync();
   const [sheet, setSheet] = useState<Leaving | "password" | null>(null);

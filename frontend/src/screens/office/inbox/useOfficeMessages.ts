@@ -8,10 +8,10 @@ import { useQueryClient } from "@tanstack/react-query";
 import debounce from "lodash.debounce";
 import { useEffect, useEffectEvent } from "react";
 import { useRuntime } from "@/hooks/useRuntime";
+import { useServerData } from "@/hooks/useServerData";
 import { toastMessage } from "@/messaging/toastMessage";
 import { cacheMessage, cacheReceipt } from "./threadCache";
 import { useOutbox } from "./useOutbox";
-import { useUnreadCount } from "./useUnreadCount";
 
 const RETRY_EVERY = 15 * SECOND;
 
@@ -60,5 +60,5 @@ export function useOfficeMessages(
     };
   }, [live, services, client, outbox]);
 
-  return useUnreadCount();
+  return useServerData(countUnreadMessages, {}, ["messages"]).data?.unread;
 }
