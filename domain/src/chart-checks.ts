@@ -1,3 +1,4 @@
+import { poundsAt } from "./chart";
 import { formatNumber } from "./format";
 import type { ChartRow } from "./records/masters";
 
@@ -39,4 +40,42 @@ export function chartFault(
 
 function describe({ reading, lbs }: ChartRow): string {
   return `${formatNumber(lbs)} at reading ${formatNumber(reading)}`;
+}
+
+export function sameChart(
+  a: readonly ChartRow[],
+  b: readonly ChartRow[] | undefined,
+): boolean {
+  return (
+    a.length === b?.length &&
+    a.every(
+      ({ reading, lbs }, index) =>
+        reading === b[index]?.reading && lbs === b[index]?.lbs,
+    )
+  );
+}
+
+/** A recalibration seldom moves a reading by more than this share of the tank. */
+const USUAL_RECALIBRATION = 0.05;
+
+/** Where a new chart's pounds are furthest from the old one's. Null when they share no reading. */
+export function largestDifference(
+  before: readonly ChartRow[],
+  after: readonly ChartRow[],
+): (ChartRow & { suspect: boolean }) | null {
+  let largest: ChartRow | null = null;
+  for (const { reading } of [...before, ...after]) {
+    const was = poundsAt(before, reading);
+    const now = poundsAt(after, reading);
+    if (was === null || now === null) continue;
+    if (!largest || Math.abs(now - was) > Math.abs(largest.lbs))
+      largest = { reading, lbs: now - was };
+  }
+  return (
+    largest && {
+      ...largest,
+      suspect:
+        Math.abs(largest.lbs) > USUAL_RECALIBRATION * (before.at(-1)?.lbs ?? 0),
+    }
+  );
 }

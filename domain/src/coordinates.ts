@@ -1,3 +1,4 @@
+import type { Point } from "./geo";
 import { parseDecimal, type Typed } from "./typed-numbers";
 
 const compass = { lat: /^[NS]|[NS]$/i, lng: /^[EW]|[EW]$/i };
@@ -17,4 +18,17 @@ export function parseCoordinate(typed: string, axis: "lat" | "lng"): Typed {
   if (value === undefined || (letter && value < 0))
     return { error: `Enter decimal degrees, such as ${examples[axis]}` };
   return { value: letter && /[SW]/i.test(letter) ? -value : value };
+}
+
+/** The halves of "44.668, -90.171", as maps copy a position. Null for anything else. */
+export function splitPosition(
+  text: string,
+): { lat: string; lng: string } | null {
+  const [, lat, lng] =
+    /^\(?([^,]*\.[^,]*), ?([^,)]*\.[^,)]*)\)?$/.exec(text.trim()) ?? [];
+  return lat && lng ? { lat, lng } : null;
+}
+
+export function formatPosition({ lat, lng }: Point): string {
+  return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 }

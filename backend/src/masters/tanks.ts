@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from "node:util";
+import { sameChart } from "@milkshed/domain/chart-checks";
 import type {
   NewTank,
   TankChange,
@@ -97,7 +97,7 @@ async function chartAfter(
   rows: ChartRow[] | undefined,
 ): Promise<Chart | null> {
   const current = tank.chartId ? await readChart(tx, tank.chartId) : null;
-  if (!rows || isDeepStrictEqual(rows, current?.rows)) return current;
+  if (!rows || sameChart(rows, current?.rows)) return current;
   const version = (current?.version ?? 0) + 1;
   return only(
     await tx

@@ -43,6 +43,11 @@ export function readNumber(text: string, meaningOf: MarkMeaning): Typed {
   }
   const mark = marks.find((candidate) => written[candidate].test(text));
   if (mark) return { value: valueOf(text, mark) };
+  if (/^[\d.,]+E[+-]\d+$/i.test(text))
+    return {
+      error:
+        "may have been rounded by a spreadsheet. Format the column as plain numbers",
+    };
   return {
     error: /^[-−][\d.,]+$/.test(text) ? "is below zero" : "is not a number",
   };

@@ -2,7 +2,8 @@ import * as z from "zod";
 import { formatNumber } from "../format";
 import { parseCoordinate } from "../coordinates";
 import { producerSchema } from "../records/masters";
-import { parseWhole, type Typed } from "../typed-numbers";
+import { parseWhole } from "../typed-numbers";
+import { numberFrom } from "../typed-schema";
 import { stickUnits, type StickUnit } from "../units";
 import * as value from "../values";
 import {
@@ -33,20 +34,6 @@ const stickWords: Record<StickUnit, RegExp> = {
   millimetres: /^(mm|millimet(re|er)s?)$/,
   number: /^(plain )?number$/,
 };
-
-function numberFrom(
-  parse: (text: string) => Typed,
-  bounds: z.ZodNumber,
-): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform((text, context) => {
-      const typed = parse(text);
-      if (typed.error !== undefined) context.addIssue(typed.error);
-      return typed.value ?? z.NEVER;
-    })
-    .pipe(bounds);
-}
 
 /** Spreadsheets keep a code's zeros by writing ="00417" or '00417, and spoil a long one as 1.23E+11. */
 function code(bounds: z.ZodString): z.ZodType<string, string> {

@@ -7,6 +7,7 @@ import { OfficeProviders } from "./frame/OfficeProviders";
 import { PageFrame } from "./frame/PageFrame";
 import { InboxScreen } from "./inbox/InboxScreen";
 import { LiveMapScreen } from "./map/LiveMapScreen";
+import { MastersScreen } from "./masters/MastersScreen";
 
 const Pages = createBottomTabNavigator<OfficeParams>();
 
@@ -25,6 +26,7 @@ export default function OfficeApp(): ReactElement {
       >
         <Pages.Screen name="LiveMap" component={LiveMapScreen} />
         <Pages.Screen name="Inbox" component={InboxScreen} />
+        <Pages.Screen name="Masters" component={MastersScreen} />
       </Pages.Navigator>
     </OfficeProviders>
   );
