@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
-import type { StackNavigation } from "./leave";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 
 export function NoPickups({
   why,
-  navigation,
 }: {
   why: "off_shift" | "delivering";
-  navigation: StackNavigation;
 }): ReactElement {
+  const navigation = useHaulerNavigation();
   return why === "off_shift" ? (
     <EmptyState
       icon="play-outline"

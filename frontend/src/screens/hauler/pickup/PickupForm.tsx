@@ -88,8 +88,8 @@ export function PickupForm({
           {saver.failure ? (
             <Notice
               tone="danger"
-              title="Not saved. Your entries are still here."
-              body={saver.failure}
+              title={saver.failure}
+              body="Your entries are still here."
             />
           ) : null}
           <SaveTicketButton

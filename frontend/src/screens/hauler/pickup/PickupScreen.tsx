@@ -11,7 +11,6 @@ import { useNow } from "@/hooks/useNow";
 import type { HaulerParams } from "@/navigation/params";
 import { showToast } from "@/stores/toast";
 import { ChooseTank } from "./ChooseTank";
-import { leave } from "./leave";
 import { NoPickups, TicketMissing } from "./NoTicket";
 import { isReady, type ReadyPickup } from "./openPickup";
 import { PickupForm } from "./PickupForm";
@@ -30,21 +29,18 @@ type Props = NativeStackScreenProps<HaulerParams, "Pickup">;
 /** A new ticket, or with `ticketId` the correction of one. */
 export function PickupScreen(props: Props): ReactElement {
   const haul = useHaul();
-  const { producerId, ticketId } = props.route.params ?? {};
+  const ticketId = props.route.params?.ticketId;
   const obstacle = ticketId
     ? !findTicket(haul, ticketId) && "missing"
     : whyNoPickups(haul);
-  if (haul.ready && !obstacle)
-    return <Pickup key={ticketId ?? producerId} {...props} />;
+  if (!obstacle) return <Pickup key={ticketId} {...props} />;
 
   return (
-    <Screen title="Pickup ticket" onBack={() => leave(props.navigation)}>
-      {!haul.ready || !obstacle ? (
-        <LoadingState />
-      ) : obstacle === "missing" ? (
+    <Screen title="Pickup ticket" onBack={() => props.navigation.goBack()}>
+      {obstacle === "missing" ? (
         <TicketMissing />
       ) : (
-        <NoPickups why={obstacle} navigation={props.navigation} />
+        <NoPickups why={obstacle} />
       )}
     </Screen>
   );
@@ -61,13 +57,16 @@ function Pickup({ navigation, route: { params = {} } }: Props): ReactElement {
       locked: saved && whyLocked(haul, saved),
     };
   });
-  const state = usePickup(before ?? params, before);
+  // The address follows a change of tank, so that a reload finds that tank's draft.
+  const state = usePickup(before ?? params, before, (target) =>
+    navigation.setParams(target),
+  );
   const producerId =
     state.status === "open" ? state.pickup.producer?.id : params.producerId;
   const routeId = routeFor(haul, producerId, params.routeId, now);
   const header = {
     ...pickupHeading(haul, { before, routeId, producerId, now }),
-    onBack: () => leave(navigation),
+    onBack: () => navigation.goBack(),
   };
 
   function moveOn(
@@ -82,7 +81,7 @@ function Pickup({ navigation, route: { params = {} } }: Props): ReactElement {
     ) {
       return navigation.replace("Ticket", { ticketId });
     }
-    leave(navigation);
+    navigation.goBack();
     showToast({
       title: "Saved on this phone",
       body: `${formatLbs(lbs)} from ${producer.name}. Tap for the receipt.`,

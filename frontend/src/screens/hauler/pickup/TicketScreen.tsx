@@ -13,7 +13,6 @@ import { syncLooks } from "@/constants/statuses";
 import { useHaul } from "@/hooks/useHauler";
 import type { HaulerParams } from "@/navigation/params";
 import { canShare, printHtml, shareHtml } from "@/services/printer";
-import { leave } from "./leave";
 import { TicketMissing } from "./NoTicket";
 import { receiptHtml, receiptName } from "./receipt";
 import { SentBackNotice } from "./SentBackNotice";
@@ -30,8 +29,8 @@ export function TicketScreen({ navigation, route }: Props): ReactElement {
   const saved = findTicket(haul, route.params.ticketId);
   if (saved) return <SavedTicketScreen saved={saved} navigation={navigation} />;
   return (
-    <Screen title="Ticket" onBack={() => leave(navigation)}>
-      {haul.ready ? <TicketMissing /> : <LoadingState />}
+    <Screen title="Ticket" onBack={() => navigation.goBack()}>
+      <TicketMissing />
     </Screen>
   );
 }
@@ -50,7 +49,7 @@ function SavedTicketScreen({
     title: "Ticket",
     subtitle: formatMoment(ticket.pickedAt, haul.dairy.timeZone),
     trailing: <StatusPill {...syncLooks[ticket.syncState]} />,
-    onBack: () => leave(navigation),
+    onBack: () => navigation.goBack(),
   };
   if (state.status !== "ready") {
     return (

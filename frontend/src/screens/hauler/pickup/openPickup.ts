@@ -15,7 +15,7 @@ import {
   type PickupDraft,
   pickupDraftSchema,
 } from "./pickupDraft";
-import { findTicket, type Place, tanksLeft } from "./visit";
+import { findTicket, type Place } from "./visit";
 
 /** All that the ticket form starts from. */
 export interface OpenPickup extends Place {
@@ -73,7 +73,7 @@ async function findPlace(
   target: Target,
   before: Ticket | null,
 ): Promise<Place> {
-  const { masters, haul } = phone;
+  const { masters } = phone;
   const named = target.tankId ? await masters.tank(target.tankId) : null;
   const producerId = named?.producerId ?? target.producerId;
   if (!producerId)
@@ -83,14 +83,8 @@ async function findPlace(
     masters.producer(producerId),
     masters.tanksOf(producerId),
   ]);
-  const left = tanksLeft(
-    haul.getState(),
-    tanks,
-    new Date(phone.now()).toISOString(),
-  );
-  const [obvious = null] =
-    [tanks, left].find(({ length }) => length === 1) ?? [];
-  const tank = named ?? obvious;
+  // Of several tanks none is guessed, since the wrong chart gives plausible pounds.
+  const tank = named ?? (tanks.length === 1 ? tanks[0] : null) ?? null;
   return { producer, tanks, tank, chart: await chartOf(phone, tank, before) };
 }
 

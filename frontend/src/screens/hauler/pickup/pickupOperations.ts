@@ -1,8 +1,10 @@
 import type { Point } from "@milkshed/domain/geo";
 import type { Operation } from "@milkshed/domain/operations";
 import type { TicketEntry } from "@milkshed/domain/records/ticket";
+import { isSameEntry } from "@/forms/ticket/isSameEntry";
 import type { HaulView } from "@/sync/views";
 import type { OpenPickup } from "./openPickup";
+import { isSentBack } from "./visit";
 
 interface Saving {
   haul: Pick<HaulView, "shift" | "load">;
@@ -20,10 +22,13 @@ export function pickupOperations(
 ): Operation[] {
   if (before) {
     const { id: ticketId, version: baseVersion, pickedAt } = before;
+    const corrected = { ...entry, pickedAt };
+    // An edit that changes nothing must not send an approved ticket back to review.
+    if (!isSentBack(before) && isSameEntry(before, corrected)) return [];
     return [
       {
         kind: "ticketRevision",
-        body: { id, ticketId, baseVersion, at, entry: { ...entry, pickedAt } },
+        body: { id, ticketId, baseVersion, at, entry: corrected },
       },
     ];
   }

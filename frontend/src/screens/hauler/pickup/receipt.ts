@@ -13,15 +13,18 @@ import type {
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import type { User } from "@milkshed/domain/records/user";
 import { dayOf, formatDay, formatTime } from "@milkshed/domain/time";
-import { otherUnit } from "@/forms/ticket/ticketText";
+import { type Measured, otherUnit } from "@/forms/ticket/ticketText";
 import { html } from "@/printing/html";
 import { factTable, printablePage } from "@/printing/page";
 
 export interface Receipt {
-  ticket: Ticket;
-  producer: Producer;
-  tank: Tank;
-  truck: Truck | undefined;
+  ticket: Pick<
+    Ticket,
+    keyof Measured | "id" | "version" | "voided" | "flags" | "pickedAt"
+  >;
+  producer: Pick<Producer, "name" | "producerNo">;
+  tank: Pick<Tank, "name" | "stickUnit">;
+  truck: Pick<Truck, "code"> | undefined;
   hauler: Pick<User, "name" | "licenceNo">;
   dairy: Dairy;
 }

@@ -27,7 +27,11 @@ type PickupState =
   | { status: "open"; pickup: OpenPickup; moves: PickupMoves; formKey: number };
 
 /** Loads the farm, the chart and the draft from this phone. `formKey` changes when the form must start afresh. */
-export function usePickup(target: Target, before: Ticket | null): PickupState {
+export function usePickup(
+  target: Target,
+  before: Ticket | null,
+  onMoved: (target: Target) => void,
+): PickupState {
   const { haul, masters, drafts, newId } = useHauler();
   const { services } = useRuntime();
   const { temperatureUnit } = useDairy();
@@ -60,8 +64,11 @@ export function usePickup(target: Target, before: Ticket | null): PickupState {
     return failed ? { status: "failed", retry: open } : { status: "loading" };
   const { pickup } = opened;
   const moves: PickupMoves = {
-    moveTo: (next, text = pickup.text) =>
-      movePickup(phone, { ...pickup, text }, next).then(show),
+    async moveTo(next, text = pickup.text) {
+      const moved = await movePickup(phone, { ...pickup, text }, next);
+      show(moved);
+      onMoved({ producerId: moved.producer?.id, tankId: moved.tank?.id });
+    },
     startOver: () => startOver(phone, pickup).then(show),
     async restoreDraft() {
       if (pickup.draft) show(await restoreDraft(phone, pickup.draft, before));

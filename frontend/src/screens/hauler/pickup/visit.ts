@@ -11,8 +11,8 @@ import type { Pickup } from "@milkshed/domain/records/stop";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import { refusals } from "@milkshed/domain/refusals";
 import { isRepeatPickup } from "@milkshed/domain/ticket-flags";
-import { dayOf } from "@milkshed/domain/time";
-import type { HaulView, LoadView } from "@/sync/views";
+import { routesInTurn } from "@/day/routes";
+import type { HaulView, LoadView, RouteView, StopView } from "@/sync/views";
 
 /** Where a ticket is being written. Each part is missing until it has been chosen. */
 export interface Place {
@@ -49,10 +49,9 @@ export function takenAt(
     .flatMap((load) => load.tickets)
     .filter((ticket) => ticket.tankId === tankId);
   const last = haul.tankHistories[tankId]?.lastPickup;
-  // This phone knows better than the server's history whether one of its own tickets still stands.
   const pickups: Pick<Pickup, "id" | "pickedAt">[] = [
     ...tickets.filter(({ voided }) => !voided),
-    ...(last && !findTicket(haul, last.id) ? [last] : []),
+    ...(last ? [last] : []),
   ];
   const times = pickups
     .filter(
@@ -78,22 +77,13 @@ export function routeFor(
   openedFrom: string | undefined,
   at: string,
 ): string | null {
-  const today = dayOf(at, haul.dairy.timeZone);
-  const withFarm = haul.routes.filter(({ stops }) =>
-    stops.some((stop) => stop.producerId === producerId),
-  );
-  const current = withFarm.filter(
-    ({ active, date, status }) =>
-      active && (date === today || status === "active"),
-  );
+  const stopOn = ({ stops }: RouteView): StopView | undefined =>
+    stops.find((stop) => stop.producerId === producerId);
+  const withFarm = routesInTurn(haul, Date.parse(at)).filter(stopOn);
   const route =
     withFarm.find(({ id }) => id === openedFrom) ??
-    current.find(({ stops }) =>
-      stops.some(
-        (stop) => stop.producerId === producerId && stop.status !== "picked_up",
-      ),
-    );
-  return route?.id ?? openedFrom ?? current[0]?.id ?? null;
+    withFarm.find((other) => stopOn(other)?.status !== "picked_up");
+  return route?.id ?? openedFrom ?? withFarm[0]?.id ?? null;
 }
 
 /** Why the hauler may not correct or void a ticket, or null if they may. A refused one can always be fixed. */

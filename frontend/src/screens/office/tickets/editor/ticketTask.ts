@@ -29,19 +29,3 @@ export function baseOf(task: TicketTask): Base | null {
         entry: task.item.ticket,
       };
 }
-
-export function isSameEntry(a: TicketEntry, b: TicketEntry): boolean {
-  const fields = [
-    "tankId",
-    "chartId",
-    "reading",
-    "endReading",
-    "tempC",
-    "sampleBarcode",
-    "note",
-  ] as const;
-  return (
-    Date.parse(a.pickedAt) === Date.parse(b.pickedAt) &&
-    fields.every((field) => (a[field] ?? null) === (b[field] ?? null))
-  );
-}

@@ -2,11 +2,12 @@ import { officeEndpoint } from "@milkshed/domain/endpoints/sync";
 import type { TicketEntry } from "@milkshed/domain/records/ticket";
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
+import { isSameEntry } from "@/forms/ticket/isSameEntry";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useRefresh } from "@/hooks/useServerData";
 import { useCall } from "@/hooks/useUser";
 import { ServerError } from "@/services/server";
-import { type Base, baseOf, isSameEntry, type TicketTask } from "./ticketTask";
+import { type Base, baseOf, type TicketTask } from "./ticketTask";
 
 interface SendTicket {
   ticketId: string;
