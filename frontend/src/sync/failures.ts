@@ -19,6 +19,7 @@ const outages = [
   "unavailable",
   "too_many_requests",
   "signed_out",
+  "vault_locked",
 ];
 
 export function isOutage(code: string): boolean {
@@ -26,12 +27,12 @@ export function isOutage(code: string): boolean {
 }
 
 export function itemErrorOf(error: unknown): ItemError {
-  return error instanceof ServerError
-    ? { code: error.code, message: error.message }
-    : storageFailed;
+  if (!(error instanceof ServerError)) return storageFailed;
+  const { code, message } = error;
+  return { code, message: code === "offline" ? "No connection" : message };
 }
 
-export function wrongReply(): ServerError {
+function wrongReply(): ServerError {
   return new ServerError(0, {
     code: "bad_reply",
     message: "The reply did not come from the office. It will be tried again.",

@@ -88,7 +88,8 @@ export function newTicket(input: TicketInput, load: Load | undefined): Ticket {
   return {
     ...firstVersion(input),
     ...ticketFields(input),
-    routeId: input.routeId ?? load?.routeId ?? null,
+    routeId:
+      (input.routeId === undefined ? load?.routeId : input.routeId) ?? null,
     lat: input.lat ?? null,
     lng: input.lng ?? null,
     flags: [],

@@ -40,7 +40,7 @@ async function sendBatch(context: SyncContext): Promise<number> {
   const { store, user, ledger, call } = context;
   const unsentShiftIds = ledger
     .books()
-    .items.filter(({ kind }) => kind === "shift")
+    .items.filter(({ kind, state }) => kind === "shift" && state !== "held")
     .map(idOf);
   const pings = await newestPings(
     store,
