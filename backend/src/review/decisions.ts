@@ -7,7 +7,7 @@ import type {
   TicketFilter,
 } from "@milkshed/domain/endpoints/review";
 import { Refusal } from "@milkshed/domain/refusals";
-import { mayApprove, mayReject } from "@milkshed/domain/review";
+import { isAsSeen, mayApprove, mayReject } from "@milkshed/domain/review";
 import { and, eq, lte, type SQL, sql } from "drizzle-orm";
 import { among } from "../db/columns";
 import { only, type Queryable, type Transaction } from "../db/database";
@@ -21,7 +21,7 @@ export type Reviewing = Pick<Work, "tx" | "author" | "now">;
 
 type Locked = Pick<
   TicketRow,
-  "id" | "version" | "reviewState" | "rejectReason"
+  "id" | "version" | "flags" | "reviewState" | "rejectReason"
 > & {
   haulerId: string;
 };
@@ -33,11 +33,12 @@ const rejectedMeanwhile = (): Refusal =>
   });
 
 function lockTickets(tx: Transaction, ids: string[]): Promise<Locked[]> {
-  const { id, version, reviewState, rejectReason } = tickets;
+  const { id, version, flags, reviewState, rejectReason } = tickets;
   return tx
     .select({
       id,
       version,
+      flags,
       reviewState,
       rejectReason,
       haulerId: shifts.haulerId,
@@ -76,7 +77,12 @@ async function approveWhere(
 /** Approving a ticket again changes nothing. `haulerIds` are those whose rejected ticket was taken back. */
 export async function approve(
   reviewing: Reviewing,
-  { ids, versions, evenIfRejected }: ParsedOf<typeof approveTickets>["body"],
+  {
+    ids,
+    versions,
+    flags,
+    evenIfRejected,
+  }: ParsedOf<typeof approveTickets>["body"],
 ): Promise<{ approved: number; haulerIds: string[] }> {
   const seen = new Map(
     ids.map((id, index) => [
@@ -86,8 +92,13 @@ export async function approve(
   );
   const found = await lockTickets(reviewing.tx, ids);
   if (found.length < seen.size) throw new Refusal("not_found");
-  if (versions && found.some(({ id, version }) => seen.get(id) !== version))
-    throw new Refusal("stale_version");
+  const asSeen = found.every((ticket) =>
+    isAsSeen(ticket, {
+      version: versions ? (seen.get(ticket.id) ?? "") : ticket.version,
+      flags: flags?.[ticket.id] ?? ticket.flags,
+    }),
+  );
+  if (!asSeen) throw new Refusal("stale_version");
   const rejected = found.filter(
     ({ reviewState }) => reviewState === "rejected",
   );

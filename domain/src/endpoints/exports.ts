@@ -76,7 +76,6 @@ export const runExport = endpoint({
   access: "admin",
   summary:
     "Export the approved tickets of these dates, with approved corrections and late tickets",
-  slow: true,
   /** Sent again with the same `id`, it returns the batch that it made. */
   body: periodSchema.safeExtend({ id: value.id.optional() }),
   reply: batchSchema,
@@ -113,7 +112,6 @@ export const getTicketFile = endpoint({
   path: "/exports/:id/file",
   access: "office",
   summary: "A batch's tickets, the same bytes each time",
-  slow: true,
   params: byId,
   reply: "csv",
 });

@@ -2,13 +2,14 @@ import * as z from "zod";
 import { loadStatuses } from "../records/load";
 import { changeSchema } from "../records/revision";
 import { reviewStates, ticketSchema } from "../records/ticket";
+import { ticketFlags } from "../ticket-flags";
 import { stickUnits } from "../units";
 import * as value from "../values";
 import { endpoint } from "./endpoint";
 import { rowKinds } from "./exports";
 import { byId, done } from "./shapes";
 
-export const MAX_APPROVED_AT_ONCE = 20_000;
+const MAX_APPROVED_AT_ONCE = 20_000;
 
 /** A count stops here, so that a long backlog does not slow every page. */
 export const MOST_COUNTED = 10_000;
@@ -126,6 +127,8 @@ export const approveTickets = endpoint({
     ids: idList,
     /** The version seen of each ticket: in the order of `ids`, or by id. */
     versions: z.union([idList, z.record(value.id, value.id)]).optional(),
+    /** The flags seen on each ticket, by id. A ticket can gain one and keep its version. */
+    flags: z.record(value.id, z.array(z.enum(ticketFlags))).optional(),
     /** Says that the caller has seen the rejection and takes it back. */
     evenIfRejected: z.boolean().optional(),
   }),
