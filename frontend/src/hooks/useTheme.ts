@@ -1,5 +1,5 @@
-import { createContext, useContext } from "react";
-import { useColorScheme } from "react-native";
+import { createContext, useContext, useSyncExternalStore } from "react";
+import { Appearance } from "react-native";
 import { metrics, type Metrics } from "@/constants/metrics";
 import { palette, type Palette, type ThemeName } from "@/constants/palette";
 import { useDensity } from "@/hooks/useDensity";
@@ -8,9 +8,19 @@ import { usePreferences } from "@/stores/preferences";
 /** Holds what is inside it to one theme, as the scanner is always dark. */
 export const FixedTheme = createContext<ThemeName | null>(null);
 
+// In a browser `useColorScheme` listens anew on each render, and so can miss the change itself.
+function watchDevice(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function deviceTheme(): ThemeName {
+  return Appearance.getColorScheme() === "dark" ? "night" : "day";
+}
+
 /** Follows the device unless Settings says otherwise. */
 export function useThemeName(): ThemeName {
-  const device = useColorScheme() === "dark" ? "night" : "day";
+  const device = useSyncExternalStore(watchDevice, deviceTheme);
   const chosen = usePreferences((preferences) => preferences.theme);
   return useContext(FixedTheme) ?? (chosen === "system" ? device : chosen);
 }
