@@ -1,5 +1,6 @@
-import { createContext, useContext, useSyncExternalStore } from "react";
+import { createContext, useContext } from "react";
 import { Appearance } from "react-native";
+import { create } from "zustand";
 import { metrics, type Metrics } from "@/constants/metrics";
 import { palette, type Palette, type ThemeName } from "@/constants/palette";
 import { useDensity } from "@/hooks/useDensity";
@@ -8,19 +9,17 @@ import { usePreferences } from "@/stores/preferences";
 /** Holds what is inside it to one theme, as the scanner is always dark. */
 export const FixedTheme = createContext<ThemeName | null>(null);
 
-// In a browser `useColorScheme` listens anew on each render, and so can miss the change itself.
-function watchDevice(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-function deviceTheme(): ThemeName {
-  return Appearance.getColorScheme() === "dark" ? "night" : "day";
-}
+// `useColorScheme` asks the browser on each render, and Chromium then skips the event for a change it has already told of.
+const useDeviceIsDark = create<boolean>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) =>
+    set(colorScheme === "dark"),
+  );
+  return Appearance.getColorScheme() === "dark";
+});
 
 /** Follows the device unless Settings says otherwise. */
 export function useThemeName(): ThemeName {
-  const device = useSyncExternalStore(watchDevice, deviceTheme);
+  const device = useDeviceIsDark() ? "night" : "day";
   const chosen = usePreferences((preferences) => preferences.theme);
   return useContext(FixedTheme) ?? (chosen === "system" ? device : chosen);
 }
