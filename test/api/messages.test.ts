@@ -173,6 +173,14 @@ describe("reading", () => {
     });
   });
 
+  test("a page says when something unread lies before it", async () => {
+    const missed = await write(hauler, hauler, "Missed");
+    await addHistory(server.db, office, hauler, 50);
+    expect((await thread(office)).unreadEarlier).toBe(true);
+    await read(office, [missed]);
+    expect((await thread(office)).unreadEarlier).toBe(false);
+  });
+
   test("a long thread opens at its newest page, and earlier pages lead back to its start", async () => {
     const history = await addHistory(server.db, office, hauler, 120);
     let page = await thread(hauler);
@@ -212,15 +220,13 @@ describe("the feed", () => {
   test("a message that commits late is not passed over by a later one", async () => {
     const { later, during } = await transaction(server.db, async (tx) => {
       const stamp = await nextStamp(tx, "messages");
-      await tx
-        .insert(messages)
-        .values({
-          ...messageTo(hauler, "Slow"),
-          senderId: office.user.id,
-          receivedAt: now(),
-          position: stamp,
-          stamp,
-        });
+      await tx.insert(messages).values({
+        ...messageTo(hauler, "Slow"),
+        senderId: office.user.id,
+        receivedAt: now(),
+        position: stamp,
+        stamp,
+      });
       const later = write(office, hauler, "Quick");
       const waiters =
         "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";

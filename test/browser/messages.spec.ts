@@ -131,7 +131,7 @@ test("a message is read only once it has been on screen with the app in front", 
   await expect.poll(unread).not.toContain("While locked");
 
   await expect(async () => {
-    await phone.getByRole("button", { name: /unread messages/ }).click();
+    await phone.getByRole("button", { name: "Show unread" }).click();
     expect(await unread()).not.toContain("Note 1");
   }).toPass();
   expect(await unread()).toContain("Note 45");

@@ -11,7 +11,7 @@ import * as z from "zod";
 import { type Database, only, readTogether } from "../db/database";
 import { messages } from "../db/schema/messages";
 import type { Actor } from "../http/context";
-import { messageFields } from "./rows";
+import { messageFields, unreadByOffice } from "./rows";
 
 const FEED_PAGE_SIZE = 200;
 const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
@@ -65,24 +65,27 @@ export function threadPage(
   conversationId: string,
   before = Number.MAX_SAFE_INTEGER,
 ): Promise<ThreadPage> {
+  const inThread = eq(messages.conversationId, conversationId);
   return readTogether(db, async (tx) => {
     const rows = await tx
       .select(messageFields)
       .from(messages)
-      .where(
-        and(
-          eq(messages.conversationId, conversationId),
-          lt(messages.position, before),
-        ),
-      )
+      .where(and(inThread, lt(messages.position, before)))
       .orderBy(desc(messages.position))
       .limit(THREAD_PAGE_SIZE + 1);
+    const page = rows.slice(0, THREAD_PAGE_SIZE).reverse();
+    const isEarlier = lt(messages.position, page[0]?.position ?? 0);
+    const unread = await tx.$count(
+      messages,
+      and(inThread, isEarlier, unreadByOffice),
+    );
     const { stamp } = only(
       await tx.select({ stamp: max(messages.stamp) }).from(messages),
     );
     return {
-      messages: rows.slice(0, THREAD_PAGE_SIZE).reverse(),
-      hasEarlier: rows.length > THREAD_PAGE_SIZE,
+      messages: page,
+      hasEarlier: rows.length > page.length,
+      unreadEarlier: unread > 0,
       cursor: cursorAfter(stamp ?? 0),
     };
   });

@@ -83,6 +83,8 @@ export const getThreadPage = endpoint({
     /** Oldest first. */
     messages,
     hasEarlier: z.boolean(),
+    /** True when an earlier page holds a message that the office has not read. */
+    unreadEarlier: z.boolean().optional(),
     /** Where `GET /messages` carries on from this page. */
     cursor: z.string(),
   }),

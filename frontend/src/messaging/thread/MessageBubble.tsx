@@ -28,7 +28,9 @@ export function MessageBubble({
   const { timeZone } = useDairy();
   const ours = sideOf(message) === side;
   const details = [
-    message.senderId !== user.id && message.senderName,
+    sideOf(message) === "office" &&
+      message.senderId !== user.id &&
+      message.senderName,
     message.state !== "sending" && formatTime(message.sentAt, timeZone),
     ours && stateWords[message.state],
   ];

@@ -1,8 +1,7 @@
-import { plural } from "@milkshed/domain/format";
 import { isUnreadBy, type Side } from "@milkshed/domain/threads";
 import { dayOf, formatNearDay } from "@milkshed/domain/time";
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
-import { FlatList, Platform, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Caption } from "@/components/Caption";
 import { Txt } from "@/components/Txt";
@@ -13,6 +12,7 @@ import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { themedStyles } from "@/hooks/useTheme";
 import type { ThreadMessage } from "@/runtime/haulerRuntime";
 import { MessageBubble } from "./MessageBubble";
+import { scrollKeys } from "./scrollKeys";
 import { useSeenMessages } from "./useSeenMessages";
 
 interface MessageListProps {
@@ -21,6 +21,8 @@ interface MessageListProps {
   /** Oldest first. */
   messages: ThreadMessage[];
   hasEarlier: boolean;
+  /** Whether an unread message lies before those that are loaded. */
+  unreadEarlier?: boolean;
   onLoadEarlier: () => Promise<unknown>;
   /** Gets the other side's unread messages once they have been on screen. Keep its identity stable. */
   onSeen: (ids: string[]) => void;
@@ -37,6 +39,7 @@ export function MessageList({
   side,
   messages,
   hasEarlier,
+  unreadEarlier,
   onLoadEarlier,
   onSeen,
   empty,
@@ -70,6 +73,7 @@ export function MessageList({
 
   function showFirstUnread(): void {
     const index = newestFirst.findIndex(({ id }) => id === outOfSight[0]);
+    if (index < 0) return loadEarlier();
     list.current?.scrollToIndex({ index, viewPosition: 0.7, animated: false });
   }
 
@@ -103,7 +107,7 @@ export function MessageList({
         inverted
         role="region"
         aria-label="Conversation"
-        tabIndex={Platform.OS === "web" ? 0 : undefined}
+        {...scrollKeys}
         data={newestFirst}
         renderItem={({ item, index }) =>
           renderMessage(item, newestFirst[index + 1])
@@ -138,12 +142,12 @@ export function MessageList({
           ) : null
         }
       />
-      {outOfSight.length > 0 && (
+      {(outOfSight.length > 0 || unreadEarlier) && (
         <ActionButton
           compact
           variant="light"
           icon="mail-unread-outline"
-          label={plural(outOfSight.length, "unread message")}
+          label="Show unread"
           onPress={showFirstUnread}
           style={styles.unread}
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { ActionButton } from "@/components/ActionButton";
 import type { IconName } from "@/components/Icon";
@@ -7,19 +7,32 @@ import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
 import { Panel } from "@/components/Panel";
 import { StatusPill } from "@/components/StatusPill";
+import { Txt } from "@/components/Txt";
+import { space } from "@/constants/metrics";
 import { useHauler } from "@/hooks/useHauler";
 import type { LocationPermission } from "@/services/location";
 import { explainLocation } from "../tracking/LocationExplainerSheet";
 import { type PermissionStatus, usePermission } from "./usePermission";
 
+type Status = PermissionStatus | "limited";
+
+const pills: Record<Status, ReactElement | null> = {
+  checking: null,
+  granted: <StatusPill label="Allowed" tone="ok" />,
+  limited: <StatusPill label="Limited" tone="warn" />,
+  unasked: <StatusPill label="Off" tone="warn" />,
+  denied: <StatusPill label="Blocked" tone="warn" />,
+  unavailable: <StatusPill label="Not found" />,
+};
+
 const locationRows: Record<
   LocationPermission,
-  { status: PermissionStatus; off?: string }
+  { status: Status; off?: string }
 > = {
   always: { status: "granted" },
   whileOpen: {
-    status: "unasked",
-    off: "Only while the app is open. Choose “Always”, so that the office sees the truck with the screen off.",
+    status: "limited",
+    off: "Choose “Always”, so that the office sees the truck with the screen off.",
   },
   unasked: { status: "unasked" },
   denied: { status: "denied" },
@@ -37,7 +50,7 @@ export function PermissionsPanel(): ReactElement {
         icon="location-outline"
         name="Location"
         on="Shared only while you are on shift"
-        off="Off. Tickets save without a position and are flagged."
+        off="Tickets save without a position and are flagged."
         {...locationRows[location]}
         onFix={explainLocation}
       />
@@ -45,7 +58,7 @@ export function PermissionsPanel(): ReactElement {
         icon="camera-outline"
         name="Camera"
         on="Scans tanks and sample vials"
-        off="Off. Codes have to be typed."
+        off="Codes have to be typed."
         status={camera.status}
         onFix={() =>
           camera.status === "denied" && scanner.openSettings
@@ -57,7 +70,7 @@ export function PermissionsPanel(): ReactElement {
         icon="notifications-outline"
         name="Notifications"
         on="For messages from dispatch"
-        off="Off. Messages show only in the app."
+        off="Messages show only in the app."
         status={alerts.status}
         onFix={alerts.request}
       />
@@ -68,7 +81,7 @@ export function PermissionsPanel(): ReactElement {
 interface PermissionRowProps {
   icon: IconName;
   name: string;
-  status: PermissionStatus;
+  status: Status;
   /** What the permission is for, and what follows from going without it. */
   on: string;
   off: string;
@@ -83,48 +96,38 @@ function PermissionRow({
   off,
   onFix,
 }: PermissionRowProps): ReactElement {
-  if (status !== "denied" && status !== "unasked") {
-    const pill = {
-      granted: <StatusPill label="Allowed" tone="ok" />,
-      unavailable: <StatusPill label="Not available" />,
-      checking: null,
-    }[status];
-    return (
-      <ListRow
-        role="group"
-        aria-label={name}
-        leading={<IconChip icon={icon} />}
-        title={name}
-        subtitle={on}
-        trailing={pill}
-      />
-    );
-  }
-
+  const blocked = status === "denied";
+  const fixable = blocked || status === "unasked" || status === "limited";
   // A page cannot open its browser's settings, so it says where to look.
   const inBrowser = Platform.OS === "web";
-  const blocked = status === "denied";
-  const action = blocked && !inBrowser ? "Open settings" : "Allow";
+
   return (
-    <ListRow
-      role="group"
-      aria-label={name}
-      leading={<IconChip icon={icon} tone="warn" />}
-      title={name}
-      subtitle={
-        blocked && inBrowser
-          ? `${off} Unblock it in the browser’s site settings first.`
-          : off
-      }
-      trailing={
+    <View role="group" aria-label={name} style={styles.permission}>
+      <ListRow
+        flush
+        leading={<IconChip icon={icon} tone={fixable ? "warn" : "brand"} />}
+        title={name}
+        subtitle={fixable ? off : on}
+        trailing={pills[status]}
+      />
+      {blocked && inBrowser && (
+        <Txt variant="small" tone="soft">
+          First unblock it in the browser’s site settings.
+        </Txt>
+      )}
+      {fixable && (
         <ActionButton
           compact
           variant="outline"
-          label={action}
-          aria-label={`${action}: ${name}`}
+          label={`Allow ${name.toLowerCase()}`}
+          icon={blocked && !inBrowser ? "open-outline" : undefined}
           onPress={onFix}
         />
-      }
-    />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  permission: { gap: space.sm, paddingVertical: space.md },
+});

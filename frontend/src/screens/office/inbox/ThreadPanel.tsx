@@ -64,6 +64,7 @@ export function ThreadPanel({
         conversationId={haulerId}
         messages={thread.messages}
         hasEarlier={thread.hasEarlier}
+        unreadEarlier={thread.unreadEarlier}
         onLoadEarlier={thread.loadEarlier}
         onSeen={thread.markRead}
         empty={emptyState()}

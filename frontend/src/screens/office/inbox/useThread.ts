@@ -21,6 +21,7 @@ interface Thread {
   loaded: boolean;
   error: Error | null;
   hasEarlier: boolean;
+  unreadEarlier: boolean;
   reload: () => unknown;
   loadEarlier: () => Promise<unknown>;
   markRead: (ids: string[]) => void;
@@ -80,6 +81,7 @@ export function useThread(haulerId: string): Thread {
     loaded: data !== undefined,
     error,
     hasEarlier: hasNextPage,
+    unreadEarlier: data?.pages.at(-1)?.unreadEarlier ?? false,
     reload: refetch,
     loadEarlier: () =>
       fetchNextPage({ throwOnError: true, cancelRefetch: false }),
