@@ -46,16 +46,6 @@ async function waitForHeldDelivery(
   if (delivery) throw new HeldBack(delivery.id);
 }
 
-async function flagCancelledMilk({ tx }: Work, loadId: string): Promise<void> {
-  const aboard = and(eq(tickets.loadId, loadId), not(tickets.voided));
-  await addFlag(tx, "load_cancelled", aboard);
-  // They were approved as milk on its way to a plant.
-  await tx
-    .update(tickets)
-    .set({ reviewState: "new" })
-    .where(and(aboard, eq(tickets.reviewState, "approved")));
-}
-
 export async function applyLoadEvent(
   work: Work,
   event: LoadEvent,
@@ -75,7 +65,10 @@ export async function applyLoadEvent(
     .update(loads)
     .set({ status, cancelReason, closedAt: finished ? event.at : null })
     .where(eq(loads.id, load.id));
-  if (status === "cancelled") await flagCancelledMilk(work, load.id);
+  if (status === "cancelled") {
+    const aboard = and(eq(tickets.loadId, load.id), not(tickets.voided));
+    await addFlag(work.tx, "load_cancelled", aboard);
+  }
   if (finished)
     await recordChange(work, { subjectId: load.id, action: status, reason });
   return applied;

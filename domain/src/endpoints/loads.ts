@@ -4,11 +4,10 @@ import { deliverySchema } from "../records/delivery";
 import { loadSchema, loadStatuses } from "../records/load";
 import { changeSchema } from "../records/revision";
 import { shiftSchema } from "../records/shift";
-import { ticketSchema } from "../records/ticket";
-import { stickUnits } from "../units";
 import * as value from "../values";
 import { endpoint } from "./endpoint";
 import { heldItemSchema } from "./held";
+import { listedTicketSchema } from "./review";
 import { overflowSchema, routeProgressSchema } from "./routes";
 import { byId, done, pageOffset } from "./shapes";
 
@@ -36,19 +35,14 @@ const officeShiftSchema = shiftSchema.extend({
 const loadDetailSchema = boardLoadSchema.extend({
   shift: officeShiftSchema,
   route: routeProgressSchema.nullable(),
-  tickets: z.array(
-    ticketSchema.extend({
-      producerName: z.string(),
-      producerNo: z.string(),
-      tankName: z.string(),
-      stickUnit: z.enum(stickUnits),
-    }),
-  ),
+  tickets: z.array(listedTicketSchema),
   deliveries: z.array(deliverySchema.extend({ plantName: z.string() })),
   /** Outside the total until the office settles them. */
   held: z.array(heldItemSchema),
   /** Of the load, its tickets and its deliveries. */
   history: z.array(changeSchema),
+  /** Of the producers, tanks and plants that the history mentions, by id. */
+  names: z.record(z.string(), z.string()),
 });
 export type LoadDetail = z.infer<typeof loadDetailSchema>;
 
