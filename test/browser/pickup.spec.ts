@@ -177,6 +177,35 @@ test("with no GPS fix, Save does not wait and the ticket is flagged", async ({
   ]);
 });
 
+test("a write that fails shows an error and keeps the entries for another try", async ({
+  dairy,
+  open,
+}) => {
+  await dairy.addRoute("North", [await dairy.addFarm()]);
+  await dairy.startLoad();
+  const page = await open(dairy.hauler);
+  await button(page, "Start pickup").click();
+  await fillTicket(page, { "Stick reading": "15", ...rest });
+
+  // The browser's SQLite runs in a worker, so the write is made to fail on its way there.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (!/insert.* into outbox/i.test(message.data?.source))
+        return postMessage.call(this, message);
+      Worker.prototype.postMessage = postMessage;
+      throw new Error("database or disk is full");
+    };
+  });
+  await button(page, "Save ticket").click();
+  await expect(onScreen(page).getByRole("alert")).toContainText("Not saved");
+  await expect(page.getByText("Saved on this phone")).toBeHidden();
+  await expect(textbox(page, "Stick reading")).toHaveValue("15");
+
+  await button(page, "Save ticket").click();
+  await expectStored(dairy).toMatchObject([{ lbs: 1500 }]);
+});
+
 test("a farm's second tank is offered after its first, and a repeat or an unusual weight asks once", async ({
   dairy,
   open,

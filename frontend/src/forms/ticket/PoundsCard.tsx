@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { Panel } from "@/components/Panel";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Txt } from "@/components/Txt";
+import { useDensity } from "@/hooks/useDensity";
+import { themedStyles } from "@/hooks/useTheme";
 import { usualRange } from "./usualRange";
 
 /** The truck without this ticket's milk. */
@@ -46,6 +48,8 @@ export function PoundsCard({
   wasLbs,
   truck,
 }: PoundsCardProps): ReactElement {
+  const styles = useStyles();
+  const desk = useDensity() === "desk";
   const remarks = [
     wasLbs !== undefined && wasLbs !== lbs && `Was ${formatLbs(wasLbs)}`,
     tankLbs === undefined
@@ -54,7 +58,7 @@ export function PoundsCard({
   ].filter(Boolean);
 
   return (
-    <Panel style={styles.card}>
+    <Panel style={[styles.card, desk && styles.inDialog]}>
       <View>
         <View
           role="status"
@@ -96,4 +100,10 @@ export function PoundsCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 10 } });
+const useStyles = themedStyles((p) =>
+  StyleSheet.create({
+    card: { gap: 10 },
+    // At a desk it lies in a dialog of the card's own colour.
+    inDialog: { backgroundColor: p.well },
+  }),
+);

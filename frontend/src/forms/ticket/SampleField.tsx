@@ -34,7 +34,7 @@ export function SampleField({
   const shown = useShownIssue(form, issue);
 
   function check(code: string): void {
-    // Save looks again, and reports a look-up that fails.
+    // After a failed look-up the code stays unchecked, and Save looks again.
     sampleCheck.check(code).catch(sampleCheck.forget);
   }
 

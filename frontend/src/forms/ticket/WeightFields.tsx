@@ -78,13 +78,6 @@ export function WeightFields({
           onNext={() => form.setFocus("temperature")}
         />
       )}
-      {(!first.message || issues.reading?.kind !== "wrong") && (
-        <PoundsCard
-          {...card}
-          lbs={weighed && !awaitsSecond ? weighed.lbs : null}
-          tankLbs={partial ? weighed?.tankLbs : undefined}
-        />
-      )}
       {issues.lbs && (
         <Notice
           tone="danger"
@@ -99,6 +92,13 @@ export function WeightFields({
           icon="contrast-outline"
           label="Take part of the tank"
           onPress={() => form.setValue("partial", true, { shouldDirty: true })}
+        />
+      )}
+      {(!first.message || issues.reading?.kind !== "wrong") && (
+        <PoundsCard
+          {...card}
+          lbs={weighed && !awaitsSecond ? weighed.lbs : null}
+          tankLbs={partial ? weighed?.tankLbs : undefined}
         />
       )}
     </>

@@ -13,7 +13,6 @@ interface SampleSources {
   ownCode?: string | null;
   /** Looks on this device. */
   findLocally?: (barcode: string) => Promise<SampleOn>;
-  hasSignal?: () => boolean;
 }
 
 export interface SampleCheck {
@@ -29,7 +28,6 @@ export function useSampleCheck({
   ticketId,
   ownCode,
   findLocally,
-  hasSignal,
 }: SampleSources): SampleCheck {
   const call = useCall();
   const [sampleOn, setSampleOn] = useState<SampleOn>();
@@ -55,8 +53,7 @@ export function useSampleCheck({
     const found = isOwn ? null : ((await findLocally?.(barcode)) ?? null);
     if (asked.current !== key) return found;
     if (isNew || found) setSampleOn(found);
-    if (isNew && !isOwn && !found && (hasSignal?.() ?? true))
-      void askServer(barcode);
+    if (isNew && !isOwn && !found) void askServer(barcode);
     return found;
   }
 

@@ -52,7 +52,7 @@ export function FarmCard({
           tone="warn"
           icon="location-outline"
           title={`More than ${AT_FARM_METRES} m from this farm`}
-          body="You can save. The ticket will be flagged."
+          body="You can save. It will be flagged."
         />
       )}
     </>

@@ -9,7 +9,7 @@ export function NoPositionNote(): ReactElement | null {
       tone="neutral"
       icon="navigate-outline"
       title="No GPS position"
-      body="You can save. The ticket will be flagged."
+      body="You can save. It will be flagged."
     />
   );
 }

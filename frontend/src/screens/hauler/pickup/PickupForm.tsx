@@ -42,7 +42,7 @@ export function PickupForm({
   routeId,
   onSaved,
 }: PickupFormProps): ReactElement {
-  const { masters, queue } = useHauler();
+  const { masters } = useHauler();
   const haul = useHaul();
   const { producer, tank, chart, before } = pickup;
   const ticketId = before?.id ?? pickup.id;
@@ -60,7 +60,6 @@ export function PickupForm({
         ? before.sampleBarcode
         : null,
     findLocally: (code) => masters.sampleOn(code, ticketId),
-    hasSignal: () => queue.getState().online,
   });
   const facts = {
     chart: chart.rows,
@@ -120,7 +119,7 @@ export function PickupForm({
         facts={facts}
         atTank={!before}
         autoFocus={pickup.text.reading === ""}
-        usual={usualOf(haul, tank)}
+        usual={usualOf(haul, tank, before)}
         wasLbs={before?.lbs}
         truck={{
           capacityLbs: load.capacityLbs,
@@ -141,15 +140,17 @@ export function PickupForm({
         )}
       />
       <View style={styles.links}>
-        <ActionButton
-          variant="link"
-          icon="create-outline"
-          label="Add a note"
-          onPress={() => {
-            setNoteAsked(true);
-            form.setFocus("note");
-          }}
-        />
+        {!noteAsked && pickup.text.note === "" && (
+          <ActionButton
+            variant="link"
+            icon="create-outline"
+            label="Add a note"
+            onPress={() => {
+              setNoteAsked(true);
+              form.setFocus("note");
+            }}
+          />
+        )}
         <ActionButton
           variant="link"
           icon="ellipsis-horizontal"

@@ -100,7 +100,7 @@ export function TankFinder({
       return (
         <ConfirmSheet
           visible
-          title={`Switch to ${step.owner.name}?`}
+          title="Switch to another farm?"
           body={`You scanned ${step.tank.name} of ${step.owner.name}, No. ${step.owner.producerNo}. This ticket is for ${producer?.name}.`}
           confirmLabel="Switch farm"
           cancelLabel="Keep this farm"

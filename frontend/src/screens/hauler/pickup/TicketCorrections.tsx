@@ -70,7 +70,7 @@ export function TicketCorrections({
         danger
         visible={voiding !== null}
         title="Void this ticket?"
-        body={`Its ${formatLbs(ticket.lbs)} come off the load, and the farm is not paid for them. This can’t be undone.`}
+        body={`Its ${formatLbs(ticket.lbs)} come off the load, and the farm is not paid for them. Only the office can undo this.`}
         placeholder="For example, entered twice"
         confirmLabel="Void ticket"
         cancelLabel="Keep ticket"

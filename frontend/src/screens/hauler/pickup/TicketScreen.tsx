@@ -1,3 +1,4 @@
+import { ticketNumber } from "@milkshed/domain/ticket-number";
 import { formatMoment } from "@milkshed/domain/time";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
@@ -13,6 +14,7 @@ import { syncLooks } from "@/constants/statuses";
 import { useHaul } from "@/hooks/useHauler";
 import type { HaulerParams } from "@/navigation/params";
 import { canShare, printHtml, shareHtml } from "@/services/printer";
+import { dotted } from "../dotted";
 import { TicketMissing } from "./NoTicket";
 import { receiptHtml, receiptName } from "./receipt";
 import { SentBackNotice } from "./SentBackNotice";
@@ -47,7 +49,10 @@ function SavedTicketScreen({
   const { ticket } = saved;
   const header = {
     title: "Ticket",
-    subtitle: formatMoment(ticket.pickedAt, haul.dairy.timeZone),
+    subtitle: dotted(
+      ticketNumber(ticket.id),
+      formatMoment(ticket.pickedAt, haul.dairy.timeZone),
+    ),
     trailing: <StatusPill {...syncLooks[ticket.syncState]} />,
     onBack: () => navigation.goBack(),
   };

@@ -26,16 +26,23 @@ interface Doubted {
   at: string;
 }
 
-export function usualOf(haul: HaulView, tank: Tank): UsualWeight | null {
-  return usualWeight(haul.tankHistories[tank.id]?.recentLbs ?? []);
+/** The tank's usual weight, leaving out the ticket that is being corrected. */
+export function usualOf(
+  haul: HaulView,
+  tank: Tank,
+  before: Ticket | null,
+): UsualWeight | null {
+  const recentLbs = haul.tankHistories[tank.id]?.recentLbs ?? [];
+  const own = before ? recentLbs.indexOf(before.lbs) : -1;
+  return usualWeight(recentLbs.filter((_, index) => index !== own));
 }
 
 function weightDoubt(
   haul: HaulView,
-  { tank, chart, reading }: Doubted,
+  { tank, chart, reading, before }: Doubted,
 ): Doubt | null {
   const lbs = poundsAt(chart, reading);
-  const usual = usualOf(haul, tank);
+  const usual = usualOf(haul, tank, before);
   if (lbs === null || !isUnusualWeight(lbs, usual, tank.maxLbs)) return null;
   const limit =
     tank.maxLbs !== null &&

@@ -12,6 +12,7 @@ import type {
 } from "@milkshed/domain/records/masters";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import type { User } from "@milkshed/domain/records/user";
+import { ticketNumber } from "@milkshed/domain/ticket-number";
 import { dayOf, formatDay, formatTime } from "@milkshed/domain/time";
 import { type Measured, otherUnit } from "@/forms/ticket/ticketText";
 import { html } from "@/printing/html";
@@ -98,6 +99,7 @@ export function receiptHtml(receipt: Receipt): string {
     body: html`${standing && html`<p class="standing">${standing}</p>`}
       <p class="pounds">${formatLbs(ticket.lbs)}</p>
       ${factTable([
+        ["Ticket", ticketNumber(ticket.id)],
         ["Date", formatDay(dayOf(ticket.pickedAt, dairy.timeZone), "year")],
         ["Time", formatTime(ticket.pickedAt, dairy.timeZone)],
         ["Producer", producer.name],

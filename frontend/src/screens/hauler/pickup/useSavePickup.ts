@@ -80,11 +80,11 @@ export function useSavePickup({
   }, [form, moved]);
 
   async function record(measured: Measured): Promise<void> {
-    if (
-      saved.current ||
-      (await sampleCheck.check(measured.sampleBarcode ?? ""))
-    )
-      return;
+    // A store that cannot be read goes on to the write, whose failure has words for the hauler.
+    const sampleOn = await sampleCheck
+      .check(measured.sampleBarcode ?? "")
+      .catch(() => null);
+    if (saved.current || sampleOn) return;
     Keyboard.dismiss();
     const haul = hauler.haul.getState();
     const at = new Date(runtime.services.now()).toISOString();
