@@ -52,4 +52,6 @@ export interface HaulerRuntime
     Pick<DeviceServices, "newId" | "scanner" | "notifications"> {
   tracker: Tracker;
   messenger: Messenger;
+  /** For the location task: sends what is waiting and fetches messages, but pulls the rest only once a minute. */
+  keepUp(): Promise<void>;
 }

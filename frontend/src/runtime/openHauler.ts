@@ -1,5 +1,5 @@
 import type { User } from "@milkshed/domain/records/user";
-import { MINUTE } from "@milkshed/domain/time";
+import { MINUTE, SECOND } from "@milkshed/domain/time";
 import { createMessenger } from "@/messaging/createMessenger";
 import type { DeviceServices, Services } from "@/services/services";
 import type { LocalStore } from "@/storage/localStore";
@@ -10,6 +10,7 @@ import type { HaulerRuntime } from "./haulerRuntime";
 import type { Runtime } from "./runtime";
 
 const SYNC_EVERY = MINUTE;
+const NEARLY_DUE = 5 * SECOND;
 
 // An app has one connection, which outlives each user's sign-in.
 const stores = new WeakMap<Services, Promise<LocalStore>>();
@@ -41,11 +42,24 @@ export async function openHauler(
   const messenger = await createMessenger(parts);
   const tracker = await createTracker(parts);
 
+  let timer: ReturnType<typeof setInterval> | undefined;
+  let syncedAt = 0;
+  let stopped = false;
+
   async function syncNow(): Promise<void> {
+    if (stopped) return;
+    clearInterval(timer);
+    timer = setInterval(syncNow, SYNC_EVERY);
+    syncedAt = services.now();
     await Promise.all([sync.syncNow(), messenger.catchUp()]);
   }
 
-  const timer = setInterval(syncNow, SYNC_EVERY);
+  async function keepUp(): Promise<void> {
+    const due = Math.abs(services.now() - syncedAt) >= SYNC_EVERY - NEARLY_DUE;
+    if (due || sync.queue.getState().items.some(({ refused }) => !refused)) return syncNow();
+    await Promise.all([lanes.pings(), messenger.catchUp()]);
+  }
+
   const subscriptions = [
     // Even a report of no signal is put to the test, since only a call can tell.
     services.connectivity.watch(syncNow),
@@ -66,7 +80,9 @@ export async function openHauler(
     tracker,
     messenger,
     syncNow,
+    keepUp,
     stop() {
+      stopped = true;
       clearInterval(timer);
       for (const unsubscribe of subscriptions) unsubscribe();
       tracker.stop();
