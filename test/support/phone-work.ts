@@ -56,6 +56,18 @@ export function workOn(
     return [...opening, make("ticket", body)];
   }
 
+  function nextFix() {
+    phone.clockOffset += 30 * SECOND;
+    const turn = ++fixes / 25;
+    return {
+      lat: farmSpot.lat + Math.sin(turn) / 10,
+      lng: farmSpot.lng + Math.cos(turn) / 10,
+      speed: 14,
+      accuracy: 5,
+      at: phone.now(),
+    };
+  }
+
   const onShift = (kind, body) =>
     save(make(kind, { shiftId: phone.haul().shift.id, at: at(), ...body }));
   const onLoad = (kind, body) =>
@@ -106,8 +118,7 @@ export function workOn(
         entry: changes && { ...delivery, ...changes },
       }),
 
-    async correct(ticketId: string, changes) {
-      const before = ticket(ticketId);
+    async correct(ticketId: string, changes, before = ticket(ticketId)) {
       const entry = { ...before, ...changes };
       Object.assign(entry, await weigh(entry.chartId, entry.reading));
       return revise("ticketRevision", before, { ticketId, entry });
@@ -115,18 +126,11 @@ export function workOn(
 
     /** Drives for this many pings, moving the phone's clock on by the time that they take. */
     async drive(pings: number) {
-      const trail = Array.from({ length: pings }, () => {
-        phone.clockOffset += 30 * SECOND;
-        const turn = ++fixes / 25;
-        return {
-          lat: farmSpot.lat + Math.sin(turn) / 10,
-          lng: farmSpot.lng + Math.cos(turn) / 10,
-          speed: 14,
-          accuracy: 5,
-          at: phone.now(),
-        };
-      });
-      await phone.hauler.tracker.take(trail);
+      // The tracker doubts a first fix that is already old.
+      await phone.hauler.tracker.take([nextFix()]);
+      await phone.hauler.tracker.take(
+        Array.from({ length: pings - 1 }, nextFix),
+      );
     },
   };
 }

@@ -36,6 +36,14 @@ export const deadLink: Link = () => Promise.reject(noSignal());
 const nothing = async () => undefined;
 const unwatched = () => () => undefined;
 
+/** Node throws an error event that nobody listens for. A phone does not. */
+class PhoneSocket extends WebSocket {
+  constructor(address: string) {
+    super(address);
+    this.on("error", nothing);
+  }
+}
+
 const hardware = {
   newId: randomUUID,
   location: {
@@ -52,7 +60,7 @@ const hardware = {
  * It has a live socket only when asked, so that nothing but a test sets its sync going.
  */
 export function createPhone(url: string, { socket = false } = {}) {
-  if (socket) globalThis.WebSocket ??= WebSocket as never;
+  if (socket) globalThis.WebSocket ??= PhoneSocket as never;
   const folder = mkdtempSync(join(tmpdir(), "milkshed-phone-"));
   const settings = new Map<string, string>();
   const watchers = new Set<(online: boolean) => void>();

@@ -56,7 +56,8 @@ export async function openHauler(
 
   async function keepUp(): Promise<void> {
     const due = Math.abs(services.now() - syncedAt) >= SYNC_EVERY - NEARLY_DUE;
-    if (due || sync.queue.getState().items.some(({ refused }) => !refused)) return syncNow();
+    if (due || sync.queue.getState().items.some(({ refused }) => !refused))
+      return syncNow();
     await Promise.all([lanes.pings(), messenger.catchUp()]);
   }
 

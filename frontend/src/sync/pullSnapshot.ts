@@ -17,11 +17,15 @@ export async function pullSnapshot({
   now,
   newId,
 }: SyncContext): Promise<void> {
+  const wasPulled = ledger.books().pulledAt !== null;
   const snapshot = await call(getSnapshot, {});
   echoing(user.id, snapshot.user);
 
   await ledger.change(
     async (tx, { stored, shown, items, notices, pulledAt }) => {
+      // The phone was wiped while this was on its way.
+      if (wasPulled && pulledAt === null) return {};
+
       for (const item of items.filter(({ state }) => state === "held")) {
         const stillHeld = byId(snapshot.held, idOf(item));
         if (stillHeld) await setError(tx, [idOf(item)], stillHeld);

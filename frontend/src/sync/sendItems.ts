@@ -55,14 +55,18 @@ async function deliver(
 }
 
 async function explain(
-  { ledger }: SyncContext,
+  { ledger, report }: SyncContext,
   items: readonly OutboxItem[],
   error: ItemError,
 ): Promise<void> {
   const ids = items
     .filter((item) => isDue(item) && item.lastError !== error.message)
     .map(idOf);
-  if (ids.length > 0) await ledger.change((tx) => setError(tx, ids, error));
+  if (ids.length === 0) return;
+  // A full disk must not stop the other items from being sent.
+  await ledger
+    .change((tx) => setError(tx, ids, error))
+    .catch((cause: unknown) => report("storage.explain", cause));
 }
 
 /** Sends one item. It returns null if the server now has it, stored or held. */

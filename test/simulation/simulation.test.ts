@@ -1,0 +1,54 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+import type { Link } from "../support/phone";
+import { simulate } from "./simulate";
+
+const timeout = 240_000;
+
+test(
+  "through every kind of fault, each saved record is stored once or held, and the totals agree",
+  { timeout },
+  async () => {
+    const { problems, tally } = await simulate({ shifts: 24, seed: "quick" });
+    expect(problems).toEqual([]);
+    expect(Object.keys(tally)).toEqual(
+      expect.arrayContaining([
+        "tickets saved",
+        "pings saved",
+        "requests dropped",
+        "requests doubled",
+        "replies dropped",
+        "app restarts",
+        "server restarts",
+        "expired tokens refreshed",
+        "clock jumps",
+        "changes of driver",
+      ]),
+    );
+  },
+);
+
+test(
+  "the simulation catches a second copy of a delivery that is taken for a new one",
+  { timeout },
+  async () => {
+    const tamper: Link = async (call, send) => {
+      const reply = await send(call);
+      if (call.endpoint.path === "/sync/deliveries")
+        await send({
+          ...call,
+          input: { body: { ...call.input.body, id: randomUUID() } },
+        });
+      return reply;
+    };
+    const { problems } = await simulate({
+      shifts: 3,
+      phones: 1,
+      seed: "broken",
+      tamper,
+    });
+    expect(problems).toContainEqual(
+      expect.stringMatching(/^Doubled: the server has an extra delivery/),
+    );
+  },
+);
