@@ -74,19 +74,17 @@ export async function addRepeats(
     planned.map((route) => route.date),
   );
   if (dates.length > 0) {
-    await tx
-      .insert(routes)
-      .values(
-        dates.map((day) => ({
-          name,
-          haulerId,
-          plantId,
-          stops,
-          seriesId,
-          stamp,
-          date: day,
-        })),
-      );
+    await tx.insert(routes).values(
+      dates.map((day) => ({
+        name,
+        haulerId,
+        plantId,
+        stops,
+        seriesId,
+        stamp,
+        date: day,
+      })),
+    );
   }
   return dates.length;
 }

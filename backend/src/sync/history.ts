@@ -24,12 +24,10 @@ export async function recordChange(
   change: Pick<Change, "subjectId" | "action"> &
     Partial<Pick<Change, "reason" | "before" | "after">>,
 ): Promise<void> {
-  await tx
-    .insert(changes)
-    .values({
-      ...change,
-      reason: change.reason || null,
-      authorId: author.id,
-      at: now,
-    });
+  await tx.insert(changes).values({
+    ...change,
+    reason: change.reason || null,
+    authorId: author.id,
+    at: now,
+  });
 }

@@ -106,12 +106,19 @@ function readHeading(
   };
 }
 
+/** A row with one good number, or with digits and no word, is a chart row with a slip in it. */
+function isTitle(row: TableRow): boolean {
+  const text = row.cells.join(" ");
+  return (
+    !row.cells.some(isFigure) &&
+    !isChartRow(row) &&
+    (/\p{L}{3}/u.test(text) || !/\d/.test(text))
+  );
+}
+
 /** With no heading the columns are the reading and then the pounds. */
 function layoutWithoutHeading(rows: TableRow[]): ChartLayout {
-  // A row with one good number is a chart row with a slip in it, never a title.
-  const start = rows.findIndex(
-    (row) => row.cells.some(isFigure) || isChartRow(row),
-  );
+  const start = rows.findIndex((row) => !isTitle(row));
   const first =
     rows[start] ??
     refuseFile(
