@@ -14,7 +14,7 @@ import { doNextChore, type Driver, yardOf } from "./chores";
 import { createTanker } from "./tanker";
 
 /** How many minutes each truck has been at work when the fleet starts, so that they are at different stages. */
-const HEAD_STARTS = [185, 55, 95, 25, 235, 130];
+const HEAD_STARTS = [150, 55, 95, 25, 235, 130];
 /** After a longer stop, a truck does not live through the time that it missed. */
 const LONGEST_CATCH_UP = 6 * HOUR;
 const RETRY_AFTER = MINUTE / 2;

@@ -137,6 +137,36 @@ test("a message is read only once it has been on screen with the app in front", 
   expect(await unread()).toContain("Note 45");
 });
 
+test("a message raises the browser's notification, and a click on it opens the thread", async ({
+  dairy,
+  open,
+}) => {
+  const phone = await open(dairy.hauler, { permissions: ["notifications"] });
+  const shown = await phone.evaluateHandle(() => {
+    const all: Notification[] = [];
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        all.push(this);
+      }
+    };
+    return all;
+  });
+  await openTab(phone, "Messages");
+  await expect(phone.getByText("No messages yet")).toBeVisible();
+  await openTab(phone, "Today");
+  await phone.getByRole("button", { name: "Start shift" }).click();
+
+  await write(dairy.dispatcher, dairy.hauler, "Take truck 9");
+  await expect
+    .poll(() =>
+      shown.evaluate((all) => all.map(({ title, body }) => [title, body])),
+    )
+    .toEqual([["Drew Dispatch", "Take truck 9"]]);
+  await shown.evaluate(([first]) => first.dispatchEvent(new Event("click")));
+  await expect(bubble(phone, "Take truck 9")).toBeVisible();
+});
+
 test("the office finds a hauler by name, and writes to everyone on shift", async ({
   server,
   dairy,

@@ -21,16 +21,14 @@ async function crowd(phone: Phone, { tank, ...farm }) {
     name: `Müller Family Farm ${index}`,
     producerNo: String(index).padStart(5, "0"),
   }));
-  const tanks = producers
-    .slice(0, 1000)
-    .map(({ id }) => ({
-      ...tank,
-      id,
-      producerId: id,
-      chartId: id,
-      barcode: id,
-      chart,
-    }));
+  const tanks = producers.slice(0, 1000).map(({ id }) => ({
+    ...tank,
+    id,
+    producerId: id,
+    chartId: id,
+    barcode: id,
+    chart,
+  }));
   await saveMasters(phone.database, {
     producers,
     tanks,

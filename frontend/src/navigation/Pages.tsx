@@ -1,10 +1,12 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type LinkingOptions,
   type Theme,
 } from "@react-navigation/native";
 import { useMemo, type ReactElement, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { palette, type ThemeName } from "@/constants/palette";
 import { useThemeName } from "@/hooks/useTheme";
 import { pageTitle } from "./linking";
@@ -35,11 +37,22 @@ export function Pages<Params extends object>({
 }): ReactElement {
   const name = useThemeName();
   const theme = useMemo(() => navigationTheme(name), [name]);
+  const navigation = useNavigationContainerRef<Params>();
+
+  // The container's own titles miss the first page of a navigator that mounts after it.
+  function showTitle(): void {
+    if (Platform.OS === "web")
+      document.title = pageTitle(navigation.getCurrentRoute()?.name);
+  }
+
   return (
     <NavigationContainer
       linking={linking}
       theme={theme}
-      documentTitle={{ formatter: (_options, route) => pageTitle(route?.name) }}
+      ref={navigation}
+      documentTitle={{ enabled: false }}
+      onReady={showTitle}
+      onStateChange={showTitle}
     >
       {children}
     </NavigationContainer>

@@ -113,6 +113,9 @@ export function manifestPage(names: Names, load: LoadView): string {
     title: "Load manifest",
     dairyName: dairy.name,
     head: html`<style>
+      td {
+        white-space: nowrap;
+      }
       tfoot {
         display: table-row-group;
       }

@@ -1,7 +1,7 @@
 import { palette } from "@/constants/palette";
 import { html, type Markup } from "./html";
 
-const { ink, soft, edge } = palette.day;
+const { ink, soft, edge, milk } = palette.day;
 
 interface Page {
   title: string;
@@ -47,6 +47,7 @@ export function printablePage({ title, dairyName, head, body }: Page): string {
           body {
             margin: 0;
             color: ${ink};
+            background: ${milk};
             font:
               11pt/1.4 system-ui,
               sans-serif;

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { FormField } from "@/components/FormField";
 import { Sheet } from "@/components/Sheet";
+import { useServerForm } from "@/forms/useServerForm";
 import { useCall } from "@/hooks/useUser";
 import { showToast } from "@/stores/toast";
 import { newPasswordField, passwordField } from "./fields";
-import { useAccountForm } from "./useAccountForm";
 
 interface ChangePasswordSheetProps {
   visible: boolean;
@@ -23,7 +23,7 @@ export function ChangePasswordSheet({
 
 function PasswordForm({ onClose }: { onClose: () => void }): ReactElement {
   const call = useCall();
-  const { form, submit, busy, failure, returnKey } = useAccountForm(
+  const { form, submit, busy, failure, returnKey } = useServerForm(
     changePassword.body,
     { currentPassword: "", password: "" },
     async (body) => {

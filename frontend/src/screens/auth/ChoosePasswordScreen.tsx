@@ -7,11 +7,11 @@ import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { FormField } from "@/components/FormField";
 import { Notice } from "@/components/Notice";
+import { useServerForm } from "@/forms/useServerForm";
 import { useRuntime } from "@/hooks/useRuntime";
 import { showToast } from "@/stores/toast";
 import { AuthFrame } from "./AuthFrame";
 import { emailField, newPasswordField } from "./fields";
-import { useAccountForm } from "./useAccountForm";
 
 interface ChoosePasswordScreenProps {
   email: string;
@@ -28,7 +28,7 @@ export function ChoosePasswordScreen({
 }: ChoosePasswordScreenProps): ReactElement {
   const { services, session } = useRuntime();
   const navigation = useNavigation();
-  const { form, submit, busy, failure, returnKey } = useAccountForm(
+  const { form, submit, busy, failure, returnKey } = useServerForm(
     redeemCode.body,
     { email, code: "", password: "" },
     async (body) => {

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { FormField } from "@/components/FormField";
 import { Notice } from "@/components/Notice";
+import { useServerForm } from "@/forms/useServerForm";
 import { useRuntime } from "@/hooks/useRuntime";
 import { AuthFrame } from "./AuthFrame";
 import { emailField } from "./fields";
-import { useAccountForm } from "./useAccountForm";
 
 interface ForgotPasswordScreenProps {
   email: string;
@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({
   onMailed,
 }: ForgotPasswordScreenProps): ReactElement {
   const { server } = useRuntime().services;
-  const { form, submit, busy, failure, returnKey } = useAccountForm(
+  const { form, submit, busy, failure, returnKey } = useServerForm(
     requestCode.body,
     { email },
     async (body) => {

@@ -6,10 +6,10 @@ import { ActionButton } from "@/components/ActionButton";
 import { FormField } from "@/components/FormField";
 import { Notice } from "@/components/Notice";
 import { space } from "@/constants/metrics";
+import { useServerForm } from "@/forms/useServerForm";
 import { useRuntime } from "@/hooks/useRuntime";
 import { AuthFrame } from "./AuthFrame";
 import { emailField, passwordField } from "./fields";
-import { useAccountForm } from "./useAccountForm";
 
 interface SignInScreenProps {
   onLeave: (
@@ -21,7 +21,7 @@ interface SignInScreenProps {
 export function SignInScreen({ onLeave }: SignInScreenProps): ReactElement {
   const { session } = useRuntime();
   const expired = useStore(session.store, (state) => state.expired);
-  const { form, submit, busy, failure, returnKey } = useAccountForm(
+  const { form, submit, busy, failure, returnKey } = useServerForm(
     logIn.body,
     { email: "", password: "" },
     ({ email, password }) => session.signIn(email, password),

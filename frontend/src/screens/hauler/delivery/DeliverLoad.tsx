@@ -17,7 +17,7 @@ import type { LoadView } from "@/sync/views";
 import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useStamp } from "../useStamp";
-import { Totals } from "./Totals";
+import { Difference, Totals } from "./Totals";
 import {
   type DeliveryDraft,
   draftKeyOf,
@@ -95,7 +95,12 @@ function PartForm({
         formatLbs(load.totalLbs),
       )}
       onBack={navigation.goBack}
-      footer={<ConfirmSlider onConfirm={confirm} />}
+      footer={
+        <>
+          <Difference load={load} typedLbs={part.netLbs} />
+          <ConfirmSlider onConfirm={confirm} />
+        </>
+      }
     >
       {children}
       <Panel>

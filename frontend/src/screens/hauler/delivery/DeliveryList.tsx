@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
 import { Panel } from "@/components/Panel";
+import { Txt } from "@/components/Txt";
 import { syncLooks } from "@/constants/statuses";
 import { mayCorrect, standing } from "@/day/loads";
 import { plantName } from "@/day/names";
@@ -29,21 +30,27 @@ export function DeliveryList({
       {deliveries.map((delivery) => {
         const { label, tone, icon } = syncLooks[delivery.syncState];
         const synced = delivery.syncState === "synced";
+        const time = formatTime(delivery.unloadedAt, haul.dairy.timeZone);
         const correctable = mayCorrect(load, delivery);
         return (
           <ListRow
             key={delivery.id}
             title={plantName(haul, delivery.plantId)}
-            subtitle={dotted(
-              `Unloaded ${formatTime(delivery.unloadedAt, haul.dairy.timeZone)}`,
-              !synced && label,
-            )}
+            subtitle={synced ? `Unloaded ${time}` : dotted(time, label)}
             leading={
               <IconChip icon={synced ? "checkmark" : icon} tone={tone} />
             }
-            trailing={formatLbs(delivery.scaleLbs)}
-            accessibilityHint={
-              correctable ? "Corrects this delivery" : undefined
+            trailing={
+              <>
+                <Txt variant="strong" tabular>
+                  {formatLbs(delivery.scaleLbs)}
+                </Txt>
+                {correctable && (
+                  <Txt variant="label" tone="link" align="right">
+                    Correct
+                  </Txt>
+                )}
+              </>
             }
             onPress={correctable ? () => onCorrect(delivery.id) : undefined}
           />

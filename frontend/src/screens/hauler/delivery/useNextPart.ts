@@ -82,7 +82,9 @@ export function useNextPart(load: LoadView, draft: DeliveryDraft): NextPart {
 
   return {
     ...fields,
-    blank: (text.net + text.gross + text.tare).trim() === "",
+    blank:
+      (text.weighing === "net" ? text.net : text.gross + text.tare).trim() ===
+      "",
     save: (entry, ...more) =>
       hauler.record(
         [

@@ -64,7 +64,7 @@ export function LoadScreen(): ReactElement {
           body={
             shift
               ? "Your next ticket opens one."
-              : "Start a shift, and your first ticket opens one."
+              : "A shift’s first ticket opens one."
           }
         />
         {finished}

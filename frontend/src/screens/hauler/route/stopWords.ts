@@ -37,10 +37,11 @@ export function describeStop(
       distance,
     );
   }
+  const usually = stop.planned && !distance ? "Usually" : "usually";
   return dotted(
     !stop.planned && "Unplanned",
     distance,
-    expectedLbs !== null && `usually ${formatLbs(expectedLbs)}`,
+    expectedLbs !== null && `${usually} ${formatLbs(expectedLbs)}`,
     tankCount > 1 && `${tankCount} tanks`,
   );
 }

@@ -12,7 +12,7 @@ export function UnsyncedWarning(): ReactElement | null {
       tone={urgent ? "alarm" : "warn"}
       icon="cloud-offline-outline"
       title={label}
-      body="Everything is saved on this phone. Find a signal before you put it away, so that the office gets it."
+      body="Your work is saved on this phone. Find a signal before you put it away."
       onPress={() => navigation.navigate("SyncQueue")}
     />
   );

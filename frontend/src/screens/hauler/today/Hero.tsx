@@ -9,7 +9,6 @@ import { radius, space } from "@/constants/metrics";
 import { truckName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
 import { themedStyles } from "@/hooks/useTheme";
-import { TrackingPill } from "../tracking/TrackingPill";
 import type { HeroContent } from "./heroContent";
 
 export function Hero({
@@ -44,12 +43,9 @@ export function Hero({
         <Txt variant="heading" tone={ink}>
           {title}
         </Txt>
-        <View style={styles.line}>
-          <Txt variant="small" tone={ink} style={styles.fill}>
-            {detail}
-          </Txt>
-          <TrackingPill />
-        </View>
+        <Txt variant="small" tone={ink}>
+          {detail}
+        </Txt>
       </View>
       <ActionButton {...action} variant={shift ? "light" : "primary"} />
       {aside && (

@@ -16,11 +16,11 @@ import { FitWarning } from "../route/FitWarning";
 import { RouteNotices } from "../route/RouteNotices";
 import { useDistanceWords } from "../route/useDistanceWords";
 import { SyncBanner } from "../sync/SyncBanner";
-import { SyncPill } from "../sync/SyncPill";
 import { TileRow } from "../TileRow";
 import { TrackingNotices } from "../tracking/TrackingNotices";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useTruckPosition } from "../pickup/useTruckPosition";
+import { HeaderPills } from "./HeaderPills";
 import { Hero } from "./Hero";
 import { heroContent } from "./heroContent";
 import { LastShift } from "./LastShift";
@@ -48,7 +48,7 @@ export function TodayScreen(): ReactElement {
     <Screen
       eyebrow={formatDay(today, "long")}
       title={greeting(user.name, now, dairy.timeZone)}
-      trailing={<SyncPill />}
+      trailing={<HeaderPills />}
       banner={<SyncBanner />}
       onRefresh={() => hauler.syncNow()}
     >

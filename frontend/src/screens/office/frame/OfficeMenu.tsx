@@ -11,6 +11,7 @@ import { space } from "@/constants/metrics";
 import { useOfficeLayout } from "@/hooks/useOfficeLayout";
 import { themedStyles } from "@/hooks/useTheme";
 import { useOfficeMessages } from "../inbox/useOfficeMessages";
+import { useReviewCount } from "../tickets/useReviewCount";
 import { AccountSheet } from "./AccountSheet";
 import { Sidebar } from "./Sidebar";
 import { useSkipAlerts } from "./useSkipAlerts";
@@ -24,7 +25,7 @@ export function OfficeMenu({
   const { folded } = useOfficeLayout();
   const [showing, setShowing] = useState<"menu" | "account" | null>(null);
   const close = (): void => setShowing(null);
-  const toReview = undefined;
+  const toReview = useReviewCount();
   const unread = useOfficeMessages((hauler) =>
     navigation.navigate("Inbox", { hauler }),
   );

@@ -19,7 +19,7 @@ import { useNow } from "@/hooks/useNow";
 import { useOpenPage } from "@/hooks/usePageParams";
 import { themedStyles } from "@/hooks/useTheme";
 import { dotted } from "@/screens/hauler/dotted";
-import { ago, fleetLooks, nameOf } from "./fleetWords";
+import { ago, fleetLooks, nameOf, routeProgress } from "./fleetWords";
 
 interface HaulerCardProps {
   hauler: FleetHauler;

@@ -1,7 +1,7 @@
 import { formatLbs, formatNumber } from "@milkshed/domain/format";
 import { dayOf, formatDay } from "@milkshed/domain/time";
 import { type ReactElement, useCallback } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ErrorState } from "@/components/ErrorState";
 import { LoadingState } from "@/components/LoadingState";
 import { LivePill } from "@/components/office/LivePill";
@@ -17,9 +17,12 @@ import { MapPane } from "./MapPane";
 import { useFleet } from "./useFleet";
 
 const UNKNOWN = "–";
+/** In a narrower window a tile has no room for both its icon and six figures. */
+const WIDE_FROM = 1240;
 
 export function LiveMapScreen(): ReactElement {
   const { folded } = useOfficeLayout();
+  const wide = useWindowDimensions().width >= WIDE_FROM;
   const today = dayOf(useNow(), useDairy().timeZone);
   const openPage = useOpenPage();
   const [{ shift: selectedId }, setParams] = usePageParams();
@@ -40,7 +43,7 @@ export function LiveMapScreen(): ReactElement {
       summary={
         <>
           <StatTile
-            icon="navigate-outline"
+            icon={wide ? "navigate-outline" : undefined}
             tone="info"
             label={
               haulers?.length === 1 ? "Hauler on shift" : "Haulers on shift"
@@ -48,18 +51,18 @@ export function LiveMapScreen(): ReactElement {
             value={haulers ? formatNumber(haulers.length) : UNKNOWN}
           />
           <StatTile
-            icon="water-outline"
+            icon={wide ? "water-outline" : undefined}
             label="On the road"
             value={figures ? formatLbs(figures.onRoadLbs) : UNKNOWN}
           />
           <StatTile
-            icon="business-outline"
+            icon={wide ? "business-outline" : undefined}
             tone="ok"
             label="Delivered today"
             value={figures ? formatLbs(figures.deliveredTodayLbs) : UNKNOWN}
           />
           <StatTile
-            icon="flag-outline"
+            icon={wide ? "flag-outline" : undefined}
             tone="warn"
             label="Need a look"
             value={
@@ -99,7 +102,7 @@ const styles = StyleSheet.create({
     gap: space.lg,
   },
   stacked: { flexDirection: "column-reverse", gap: space.lg },
-  list: { width: 340 },
+  list: { width: "30%", minWidth: 320, maxWidth: 380 },
   lowList: { height: 440 },
-  lowMap: { height: 500 },
+  lowMap: { height: 540 },
 });

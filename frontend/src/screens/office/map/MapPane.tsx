@@ -10,6 +10,7 @@ import { LoadingState } from "@/components/LoadingState";
 import { radius, space } from "@/constants/metrics";
 import { useServerData } from "@/hooks/useServerData";
 import { themedStyles } from "@/hooks/useTheme";
+import { GettingStarted } from "../masters/GettingStarted";
 import { HaulerCard } from "./HaulerCard";
 
 const FleetMap = lazy(() => import("./leaflet/FleetMap"));
@@ -58,6 +59,7 @@ export function MapPane({
           coveredRight={selected && roomy ? CARD_WIDTH + space.lg : 0}
         />
       </Suspense>
+      {haulers.length === 0 && <GettingStarted style={styles.setUp} />}
       {selected && (
         <HaulerCard
           key={selected.shiftId}
@@ -87,6 +89,14 @@ const useStyles = themedStyles((p) =>
       top: space.lg,
       right: space.lg,
       width: CARD_WIDTH,
+    },
+    setUp: {
+      position: "absolute",
+      top: "4%",
+      alignSelf: "center",
+      width: "92%",
+      maxWidth: 480,
+      maxHeight: "92%",
     },
     docked: { borderRadius: 0 },
   }),
