@@ -66,6 +66,15 @@ export default defineConfig([
     ignores: tests,
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
+  {
+    // Metro inlines process.env in the app only.
+    files: ["backend/**", "dev/**", "test/**"],
+    rules: { "expo/no-env-var-destructuring": "off" },
+  },
+  {
+    files: ["**/*.cjs"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
   mayNotImport(
     "domain",
     ["frontend", "backend", ...unshipped],

@@ -7,6 +7,7 @@ import {
   expect,
   type Page,
 } from "@playwright/test";
+import { submitSignIn } from "../../dev/sign-in-page";
 import { farmSpot, setUpDairy, type TestDairy } from "../support/dairy";
 import { startServer, type TestServer, type TestUser } from "../support/server";
 
@@ -21,13 +22,6 @@ const phone = {
   geolocation: { latitude: farmSpot.lat, longitude: farmSpot.lng },
 };
 const desk = { viewport: { width: 1440, height: 860 } };
-
-export async function signInAs(page: Page, { email, password }) {
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await page.getByLabel("Password", { exact: true }).fill(password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
-  await page.waitForURL(/\/(hauler|office)/);
-}
 
 /** Fails on a serious or critical accessibility violation on what the page now shows. */
 export async function expectAccessible(page: Page) {
@@ -93,7 +87,7 @@ export const test = base.extend<{
       watchForFaults(context, faults);
       const page = await context.newPage();
       await page.goto("/sign-in");
-      if (who) await signInAs(page, who.login);
+      if (who) await submitSignIn(page, who.login);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
@@ -101,4 +95,4 @@ export const test = base.extend<{
   },
 });
 
-export { expect };
+export { expect, submitSignIn as signInAs };
