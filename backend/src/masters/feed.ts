@@ -12,6 +12,7 @@ import {
   type SQL,
   sql,
 } from "drizzle-orm";
+import { selectChartRows } from "../db/chart-rows";
 import { among } from "../db/columns";
 import type { Queryable } from "../db/database";
 import {
@@ -47,11 +48,11 @@ async function chartedTanks(
   filter: SQL | undefined,
 ): Promise<ChartedTank[]> {
   const rows = await db
-    .select({ tank: tanks, chart: charts.rows })
+    .select({ tank: tanks, chart: selectChartRows() })
     .from(tanks)
     .leftJoin(charts, eq(charts.id, tanks.chartId))
     .where(filter);
-  return rows.map(({ tank, chart }) => ({ ...tank, chart: chart ?? [] }));
+  return rows.map(({ tank, chart }) => ({ ...tank, chart }));
 }
 
 async function routesWithStatus(

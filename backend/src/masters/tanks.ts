@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { sameChart } from "@milkshed/domain/chart-checks";
 import type {
   NewTank,
@@ -12,13 +13,26 @@ import type {
 import { Refusal } from "@milkshed/domain/refusals";
 import { nextTankName } from "@milkshed/domain/tanks";
 import { eq } from "drizzle-orm";
+import { selectChartRows, toChartColumns } from "../db/chart-rows";
 import { only, type Queryable } from "../db/database";
 import { charts, producers, tanks } from "../db/schema/masters";
 import { claimBarcode } from "./labels";
 import { found, type MastersWrite } from "./writing";
 
 export async function readChart(db: Queryable, id: string): Promise<Chart> {
-  return found(await db.select().from(charts).where(eq(charts.id, id)));
+  const { tankId, version, createdAt } = charts;
+  return found(
+    await db
+      .select({
+        id: charts.id,
+        tankId,
+        version,
+        createdAt,
+        rows: selectChartRows(),
+      })
+      .from(charts)
+      .where(eq(charts.id, id)),
+  );
 }
 
 export async function addTank(
@@ -73,7 +87,7 @@ async function applyChange(
 ): Promise<ChartedTank> {
   const barcodeKey =
     change.barcode && (await claimBarcode(write, change.barcode, before.id));
-  const chart = await chartAfter(write, before, rows);
+  const chart = await saveChartIfChanged(write, before, rows);
   const changed = await write.tx
     .update(tanks)
     .set({
@@ -91,7 +105,7 @@ async function applyChange(
 }
 
 /** The same rows again make no new version, which would flag the tickets on phones that are offline. */
-async function chartAfter(
+async function saveChartIfChanged(
   { tx, at }: MastersWrite,
   tank: Tank,
   rows: ChartRow[] | undefined,
@@ -99,10 +113,7 @@ async function chartAfter(
   const current = tank.chartId ? await readChart(tx, tank.chartId) : null;
   if (!rows || sameChart(rows, current?.rows)) return current;
   const version = (current?.version ?? 0) + 1;
-  return only(
-    await tx
-      .insert(charts)
-      .values({ tankId: tank.id, version, rows, createdAt: at })
-      .returning(),
-  );
+  const chart = { id: randomUUID(), tankId: tank.id, version, createdAt: at };
+  await tx.insert(charts).values({ ...chart, ...toChartColumns(rows) });
+  return { ...chart, rows };
 }

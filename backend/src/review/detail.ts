@@ -1,11 +1,11 @@
 import { poundsAt } from "@milkshed/domain/chart";
 import type { TicketDetail } from "@milkshed/domain/endpoints/review";
-import type { ChartRow } from "@milkshed/domain/records/masters";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import { Refusal } from "@milkshed/domain/refusals";
 import { REPEAT_WINDOW } from "@milkshed/domain/ticket-flags";
 import { USUAL_PICKUPS, usualWeight } from "@milkshed/domain/usual-weight";
 import { eq, type SQL, sql } from "drizzle-orm";
+import { selectChartRowsAround } from "../db/chart-rows";
 import { only, type Queryable } from "../db/database";
 import { users } from "../db/schema/accounts";
 import { exportBatches, exportRows } from "../db/schema/exports";
@@ -36,10 +36,7 @@ const surroundings = {
   truckCode: trucks.code,
   tank: { name: tanks.name, stickUnit: tanks.stickUnit, maxLbs: tanks.maxLbs },
   chart: { version: charts.version, createdAt: charts.createdAt },
-  // A chart is large, and only a partial pickup needs it.
-  chartRows: sql<
-    ChartRow[] | null
-  >`case when tickets.end_reading is not null then charts.rows end`,
+  chartRows: selectChartRowsAround([sql`tickets.reading`]),
   earlierLbs: recentLbs(earlier),
   pickups: otherPickups(earlier),
   repeats: otherPickups(nearby),
@@ -96,7 +93,7 @@ export async function readTicketDetail(
     ...ticket,
     ...facts,
     tank: { ...tank, usualLbs: usualWeight(earlierLbs)?.typical ?? null },
-    tankLbs: (chartRows && poundsAt(chartRows, ticket.reading)) ?? ticket.lbs,
+    tankLbs: poundsAt(chartRows, ticket.reading) ?? ticket.lbs,
     pickups: [...pickups.toReversed(), ticket],
     load: { ...load, tickets: onLoad },
     history,

@@ -5,6 +5,7 @@ import type { TicketFacts } from "@milkshed/domain/ticket-checks";
 import { REPEAT_WINDOW } from "@milkshed/domain/ticket-flags";
 import type { StickUnit } from "@milkshed/domain/units";
 import { and, eq, sql } from "drizzle-orm";
+import { selectChartRowsAround } from "../db/chart-rows";
 import { only, prepared, type Transaction } from "../db/database";
 import { charts, producers, routes, tanks } from "../db/schema/masters";
 import { unknownMaster } from "../sync/guards";
@@ -20,6 +21,7 @@ export interface TankFacts {
   maxLbs: number | null;
   currentChartId: string | null;
   farm: { id: string; active: boolean; lat: number; lng: number };
+  /** `rows` has only the rows that the entry's readings need. */
   chart: { id: string; rows: ChartRow[] };
 }
 
@@ -36,7 +38,10 @@ const lockTank = prepared((db) =>
         lat: producers.lat,
         lng: producers.lng,
       },
-      chart: { id: charts.id, rows: charts.rows },
+      chart: {
+        id: charts.id,
+        rows: selectChartRowsAround([given("reading"), given("endReading")]),
+      },
     })
     .from(tanks)
     .innerJoin(producers, eq(producers.id, tanks.producerId))
@@ -60,6 +65,8 @@ export async function readTank(
   const [tank] = await lockTank(tx).execute({
     tankId: entry.tankId,
     chartId: entry.chartId ?? null,
+    reading: entry.reading,
+    endReading: entry.endReading ?? null,
   });
   if (!tank) throw unknownMaster("tank", "tankId");
   if (tank.farm.id !== entry.producerId)

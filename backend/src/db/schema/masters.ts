@@ -1,4 +1,3 @@
-import type { ChartRow } from "@milkshed/domain/records/masters";
 import {
   distanceUnits,
   stickUnits,
@@ -14,7 +13,6 @@ import {
   doublePrecision,
   index,
   integer,
-  json,
   pgTable,
   text,
   uniqueIndex,
@@ -103,7 +101,9 @@ export const charts = pgTable(
       .notNull()
       .references(() => tanks.id),
     version: integer().notNull(),
-    rows: json().$type<ChartRow[]>().notNull(),
+    // Parallel arrays in ascending order, so that PostgreSQL finds a reading by binary search.
+    readings: doublePrecision().array().notNull(),
+    pounds: integer().array().notNull(),
     createdAt: instant().notNull(),
   },
   (t) => [uniqueIndex("charts_version").on(t.tankId, t.version)],
