@@ -1,7 +1,8 @@
+import { releaseHeld } from "@milkshed/domain/endpoints/held";
 import { editUser } from "@milkshed/domain/endpoints/users";
 import { expect, test } from "vitest";
 import { clearLink, deadLink } from "../support/phone";
-import { losingReplies, refusing, startSyncTests, to } from "./harness";
+import { about, losingReplies, refusing, startSyncTests, to } from "./harness";
 
 const { server, dairy, farms, onShift } = await startSyncTests();
 
@@ -41,6 +42,28 @@ test("a deactivated hauler's work reaches Held through the next driver, who sees
     { kind: "pings" },
   ]);
   expect(await phone.database.query("SELECT id FROM outbox")).toEqual([]);
+});
+
+test("the office releases a ticket's newest correction, though the hand-over of an earlier one failed once", async () => {
+  const { phone, work, held, onServer } = await onShift();
+  const ticketId = await work.pickUp(farms[0], 10);
+  await phone.sync();
+  phone.link = deadLink;
+  const earlierId = await work.correct(ticketId, { reading: 11 });
+  await work.correct(ticketId, { reading: 12 });
+  await phone.runtime.session.signOut();
+
+  phone.link = refusing(about(earlierId));
+  await phone.signIn((await server.addUser("hauler")).login);
+  phone.link = clearLink;
+  await phone.sync();
+  const [{ id }] = await held();
+  await dairy.dispatcher.call(releaseHeld, {
+    params: { id },
+    body: { reason: "Checked" },
+  });
+
+  expect((await onServer()).tickets).toMatchObject([{ lbs: 1200 }]);
 });
 
 test("a locked keychain signs nobody out, and the queue goes once it is unlocked", async () => {

@@ -1,10 +1,12 @@
 import type { InputOf } from "@milkshed/domain/endpoints/endpoint";
 import { handOver } from "@milkshed/domain/endpoints/sync";
+import { parentOf } from "@milkshed/domain/operations";
 import { MAX_PINGS_PER_BATCH, type Ping } from "@milkshed/domain/records/ping";
 import type { CallServer } from "@/services/server";
 import { newestPings, otherAuthors, readItems, settle } from "@/storage/outbox";
 import { echoing, isOutage, itemErrorOf } from "./failures";
 import type { SyncContext } from "./syncContext";
+import { idOf, isOperation } from "./unsettled";
 
 export async function putInHeld(
   call: CallServer,
@@ -31,10 +33,17 @@ export async function handOverPings(
 export async function handOverLeftovers(context: SyncContext): Promise<void> {
   const { call, store, user } = context;
   for (const authorId of await otherAuthors(store, user.id)) {
-    for (const { kind, body } of await readItems(store, authorId)) {
+    const items = await readItems(store, authorId);
+    const unsentIds = new Set(items.map(idOf));
+    for (const item of items) {
+      // The server takes the last revision to arrive as the newest, so none may overtake its parent.
+      const parentId = isOperation(item) && parentOf(item);
+      if (parentId && unsentIds.has(parentId)) continue;
+      const { kind, body } = item;
       try {
         await putInHeld(call, { id: body.id, authorId, kind, body });
         await settle(store, [body.id]);
+        unsentIds.delete(body.id);
       } catch (error) {
         if (isOutage(itemErrorOf(error).code)) return;
         context.report("sync.handOver", error);
