@@ -1,8 +1,10 @@
 import { execFileSync } from "node:child_process";
+import { once } from "node:events";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, test } from "vitest";
+import { WebSocket } from "ws";
 import { startServer } from "../support/server";
 
 const script = `index-${"0a".repeat(16)}.js`;
@@ -132,4 +134,13 @@ test("the log holds no token, password or value of a failed query", async () => 
     "Private Person",
   ])
     expect(written).not.toContain(secret);
+});
+
+test("the log holds no token from a socket opened at the wrong path", async () => {
+  const socket = new WebSocket(`${server.url}/?token=${admin.accessToken}`);
+  await once(socket, "close");
+
+  const written = log.join("");
+  expect(written).toContain("no websocket handler");
+  expect(written).not.toContain(admin.accessToken);
 });

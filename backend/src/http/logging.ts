@@ -19,6 +19,11 @@ export function safeMessage(error: unknown): string {
   return error instanceof Error ? error.message : "Unknown error";
 }
 
+/** A query string may hold the socket's token or a search term. */
+function stripQuery(url: string): string {
+  return url.replace(/\?.*/, "");
+}
+
 export function loggerOptions(
   settings: LogSettings = false,
 ): FastifyServerOptions["logger"] {
@@ -26,10 +31,11 @@ export function loggerOptions(
   return {
     ...(settings !== true && settings),
     serializers: {
-      // A query string may hold the socket's token or what someone searched for.
+      // @fastify/websocket logs the URL of a refused upgrade as `path`.
+      path: stripQuery,
       req: ({ method, url, ip }) => ({
         method,
-        url: url.split("?")[0],
+        url: stripQuery(url),
         remoteAddress: ip,
       }),
       err: (error) => ({
