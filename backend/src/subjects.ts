@@ -5,6 +5,7 @@ import { serveRoutes } from "./routes/routes";
 import { serveMessageFrames } from "./messages/frames";
 import { serveFleet } from "./fleet/routes";
 import { serveHeld } from "./held/routes";
+import { serveRecovery } from "./recovery/routes";
 import { serveSync } from "./sync/routes";
 import { serveUsers } from "./users/routes";
 import { serveAuth } from "./auth/routes";
@@ -22,6 +23,7 @@ export const subjects: ((context: Context) => void)[] = [
   serveUsers,
   serveSync,
   serveHeld,
+  serveRecovery,
   serveFleet,
   serveMessageFrames,
   serveRoutes,

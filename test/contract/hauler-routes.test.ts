@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { pullMessages, sendMessage } from "@milkshed/domain/endpoints/messages";
+import { reconcileOperations } from "@milkshed/domain/endpoints/recovery";
 import {
   getChart,
   getSnapshot,
@@ -262,6 +263,15 @@ describe.each([
     expect((await other.call(pullMessages, { query: {} })).messages).toEqual(
       [],
     );
+  });
+
+  test("names the operations that it does not have", async () => {
+    const { load } = await startLoad();
+    const unknownId = randomUUID();
+    const body = { ids: [load.id, unknownId] };
+    expect(await by.call(reconcileOperations, { body })).toEqual({
+      missingIds: [unknownId],
+    });
   });
 
   test("holds what the next driver hands over, unless it has it already", async () => {

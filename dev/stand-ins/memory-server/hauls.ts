@@ -24,6 +24,7 @@ export interface Hauls {
   receive(author: User, operation: Operation): OperationReply;
   /** Holds an operation, unless it has come before. */
   hold(authorId: string, operation: Operation, refusal: Refusal): void;
+  hasOperation(id: string): boolean;
   haulerOf(shiftId: string): string | undefined;
   snapshot(user: User): Snapshot;
 }
@@ -83,6 +84,7 @@ export function createHauls(masters: Masters): Hauls {
 
   return {
     hold,
+    hasOperation: (id) => received.has(id),
     haulerOf: (shiftId) => byId(haul.shifts, shiftId)?.haulerId,
 
     receive(author, operation) {

@@ -9,6 +9,7 @@ import {
   pullMessages,
   sendMessage,
 } from "@milkshed/domain/endpoints/messages";
+import { reconcileOperations } from "@milkshed/domain/endpoints/recovery";
 import { byId as withId } from "@milkshed/domain/endpoints/shapes";
 import {
   getChart,
@@ -45,6 +46,10 @@ export function serveHauls(serve: Serve, masters: Masters): void {
     );
 
   serve(getSnapshot, ({ user }) => hauls.snapshot(user));
+
+  serve(reconcileOperations, ({ body }) => ({
+    missingIds: body.ids.filter((id) => !hauls.hasOperation(id)),
+  }));
 
   serve(handOver, ({ body }) => {
     const operation = readOperation(body);

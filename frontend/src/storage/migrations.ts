@@ -18,6 +18,15 @@ export const migrations: readonly string[] = [
   CREATE INDEX outbox_items ON outbox (author_id, seq) WHERE kind <> 'ping';
   CREATE INDEX outbox_pings ON outbox (author_id, seq, queued_at) WHERE kind = 'ping';
 
+  CREATE TABLE sent_log (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    author_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    body TEXT NOT NULL,
+    queued_at REAL NOT NULL
+  );
+
   CREATE TABLE stored_values (key TEXT PRIMARY KEY, scope TEXT NOT NULL, record TEXT NOT NULL);
 
   CREATE TABLE messages (

@@ -1,6 +1,7 @@
 import type { Ping } from "@milkshed/domain/records/ping";
 import type { Sendable } from "@/sync/views";
 import { IN_LIST, queryRecords, type Sql, writeRows } from "./localStore";
+import { appendToSentLog } from "./sentLog";
 
 /**
  * - pending: to be sent.
@@ -120,6 +121,7 @@ export async function setError(
 /** The only way out of the outbox. It is for rows that the server has answered for. */
 export async function settle(sql: Sql, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
+  await appendToSentLog(sql, ids);
   await sql.query(`DELETE FROM outbox WHERE id ${IN_LIST}`, [
     JSON.stringify(ids),
   ]);

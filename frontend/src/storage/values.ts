@@ -39,6 +39,7 @@ const owner = storedValue<string>("owner", "phone");
 export async function clearUserData(sql: Sql): Promise<void> {
   await sql.query("DELETE FROM stored_values WHERE scope = 'user'");
   await sql.query("DELETE FROM messages");
+  await sql.query("DELETE FROM sent_log");
 }
 
 /** Makes the phone this user's, clearing the rows and drafts of whoever had it before. */

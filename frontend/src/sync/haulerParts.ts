@@ -6,8 +6,6 @@ import type { DeviceServices } from "@/services/services";
 import type { LocalStore, Sql } from "@/storage/localStore";
 import type { HaulSync } from "./haulSync";
 
-export type LaneName = "haul" | "pings" | "messages";
-
 /** The way into the queue for pings and messages. Each is tried at once, and retried with the rest. */
 export interface Outbox {
   /** Commits the pings, and whatever `alongside` writes, in one transaction. */
@@ -17,8 +15,6 @@ export interface Outbox {
   ): Promise<void>;
   /** The message is among the queue's items until the server's copy is in the messages table. */
   queueMessage(message: MessageInput): Promise<void>;
-  /** Sends what a lane holds now. It never rejects. */
-  flush(lane: LaneName): Promise<void>;
 }
 
 /** What the tracker and the messenger are built on. */

@@ -1,6 +1,5 @@
 import { coalesce } from "@/messaging/coalesce";
 import { handOverLeftovers } from "./handOver";
-import type { LaneName } from "./haulerParts";
 import { publish } from "./ledger";
 import { sendPingBacklog } from "./pingLane";
 import { catchUpMasters, fetchMissingCharts } from "./pullMasters";
@@ -8,7 +7,10 @@ import { pullSnapshot } from "./pullSnapshot";
 import { sendMessages, sendOperations } from "./sendItems";
 import type { SyncContext } from "./syncContext";
 
-export type Lanes = Record<LaneName | "masters" | "all", () => Promise<void>>;
+export type Lanes = Record<
+  "haul" | "pings" | "messages" | "masters" | "all",
+  () => Promise<void>
+>;
 
 /** Each kind of traffic has its own sender, so that none waits behind another. None rejects. */
 export function createLanes(context: SyncContext): Lanes {
@@ -31,8 +33,10 @@ export function createLanes(context: SyncContext): Lanes {
   });
   const masters = lane("masters", () => catchUpMasters(context));
   const haul = lane("haul", async () => {
-    if (!(await sendOperations(context, () => void pings()))) return;
-    await pullSnapshot(context);
+    const send = () => sendOperations(context, () => void pings());
+    if (!(await send())) return;
+    const { requeuedCount } = await pullSnapshot(context);
+    if (requeuedCount > 0 && (await send())) await pullSnapshot(context);
     void charts();
   });
 

@@ -80,7 +80,6 @@ export async function openSync(
         await save(context, [{ kind: "message", body }]);
         void lanes.messages();
       },
-      flush: (lane) => lanes[lane](),
     },
     sync: {
       haul: ledger.haul,
