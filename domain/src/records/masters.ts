@@ -10,13 +10,7 @@ export const dairySchema = z.object({
 });
 export type Dairy = z.infer<typeof dairySchema>;
 
-/** What stands until an admin sets the dairy up. */
-export const unsetDairy: Dairy = {
-  name: "Our dairy",
-  timeZone: "America/Chicago",
-  temperatureUnit: "C",
-  distanceUnit: "mi",
-};
+export { unsetDairy } from "../unset-dairy";
 
 const master = z.object({ id: value.id, active: z.boolean() });
 
