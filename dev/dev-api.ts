@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { type AppOptions, buildApp } from "@milkshed/backend/app";
-import { openDatabase } from "@milkshed/backend/db/database";
+import { type Database, openDatabase } from "@milkshed/backend/db/database";
 import { migrateDatabase } from "@milkshed/backend/migrate";
 import {
   type Mail,
@@ -8,21 +8,18 @@ import {
   systemClock,
 } from "@milkshed/backend/services";
 import { HOUR } from "@milkshed/domain/time";
+import type { FastifyInstance } from "fastify";
 import { refuseRealDairy } from "./demo/masters";
 import { testLogins } from "./demo/people";
 import { planComingDays, seedDemo } from "./demo/seed";
 import { freePort } from "./ports";
 import { devDatabaseUrl, ensureDatabase } from "./postgres";
 
-/** Starts the real API on the migrated, seeded dev database, with a mailbox in place of SMTP. Returns its address. */
-export async function startDevApi(
-  host: string,
-  port: number,
+/** Migrates and seeds `db`, and builds the real API on it with an in-memory mailbox instead of SMTP. */
+export async function buildDemoApp(
+  db: Database,
   options: Partial<AppOptions> = {},
-): Promise<string> {
-  await freePort(host, port);
-  await ensureDatabase(devDatabaseUrl);
-  const db = openDatabase(devDatabaseUrl);
+): Promise<FastifyInstance> {
   await refuseRealDairy(db);
   await migrateDatabase(db);
 
@@ -49,6 +46,18 @@ export async function startDevApi(
     ...options,
   });
   app.get("/dev/mail", { schema: { hide: true } }, () => mailbox);
+  return app;
+}
+
+/** Starts the API on the dev database, which is created if it is missing. Returns its URL. */
+export async function startDevApi(
+  host: string,
+  port: number,
+  options?: Partial<AppOptions>,
+): Promise<string> {
+  await freePort(host, port);
+  await ensureDatabase(devDatabaseUrl);
+  const app = await buildDemoApp(openDatabase(devDatabaseUrl), options);
   return app.listen({ host, port });
 }
 
