@@ -133,6 +133,11 @@ describe("a chart file", () => {
       "Line 1 names a unit",
     ],
     [
+      "kilograms only in its title",
+      "All weights in kg\nStick,Weight\n1,100\n2,200",
+      "Line 1 names a unit",
+    ],
+    [
       "unheaded columns the other way round",
       "100,1\n200,2",
       "the other way round",

@@ -116,6 +116,20 @@ function isTitle(row: TableRow): boolean {
   );
 }
 
+/** Rejects the file if a row of `titles` names one of `units`. Used where pounds would otherwise be assumed. */
+function checkTitleUnits(titles: TableRow[], units: Meaning[]): void {
+  const title = titles.find(({ cells }) => {
+    const words = headingWords(cells.join(" "));
+    return meanings.some(
+      ([meaning, pattern]) => units.includes(meaning) && pattern.test(words),
+    );
+  });
+  if (title)
+    refuseFile(
+      `Line ${title.line} names a unit other than pounds, and no heading says which the rows are in. ${ADD_HEADING}`,
+    );
+}
+
 /** With no heading the columns are the reading and then the pounds. */
 function layoutWithoutHeading(rows: TableRow[]): ChartLayout {
   const start = rows.findIndex((row) => !isTitle(row));
@@ -125,15 +139,7 @@ function layoutWithoutHeading(rows: TableRow[]): ChartLayout {
       "This file has no chart in it. Each line needs a reading and its pounds, as in 10,1980.",
     );
   const titles = rows.slice(0, start);
-  const doubt = titles.find(({ cells }) =>
-    ["gallons", "foreign"].includes(
-      meaningOf(`title ${cells.join(" ")}`) ?? "",
-    ),
-  );
-  if (doubt)
-    refuseFile(
-      `Line ${doubt.line} names a unit other than pounds, and no heading says which the rows are in. ${ADD_HEADING}`,
-    );
+  checkTitleUnits(titles, ["gallons", "foreign"]);
 
   const [reading = 0, amount = reading + 1] = first.cells.flatMap(
     (cell, column) => (cell === "" ? [] : [column]),
@@ -163,11 +169,14 @@ export function findChartLayout(rows: TableRow[]): ChartLayout {
     .filter(couldHead)
     .at(-1);
   if (!heading) return layoutWithoutHeading(rows);
-  const at = rows.indexOf(heading);
-  return {
-    titles: rows.slice(0, at),
-    heading,
-    body: rows.slice(at + 1),
-    ...readHeading(heading),
-  };
+  const headingIndex = rows.indexOf(heading);
+  const titles = rows.slice(0, headingIndex);
+  const columns = readHeading(heading);
+  // A column headed only "Weight" could hold kilograms.
+  const namesPounds = /\b(pounds?|lbs?)\b/.test(
+    headingWords(heading.cells.join(" ")),
+  );
+  if (columns.unit === "pounds" && !namesPounds)
+    checkTitleUnits(titles, ["foreign"]);
+  return { titles, heading, body: rows.slice(headingIndex + 1), ...columns };
 }
