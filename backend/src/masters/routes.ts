@@ -23,19 +23,11 @@ import { addProducer, changeProducer } from "./producers";
 import { readSummary } from "./summary";
 import { addTank, changeTank, readChart } from "./tanks";
 import { addTruck, changeTruck, readTrucks } from "./trucks";
-import { type MastersWrite, writeMasters } from "./writing";
+import { createCommitter } from "./writing";
 
-export function serveMasters({ db, now, serve, publish }: Context): void {
-  async function commit<Result>(
-    work: (write: MastersWrite) => Promise<Result>,
-  ): Promise<Result> {
-    const result = await writeMasters(db, now, work);
-    publish(
-      { office: true, haulers: true },
-      { type: "changed", data: { topics: ["masters"] } },
-    );
-    return result;
-  }
+export function serveMasters(context: Context): void {
+  const { db, now, serve } = context;
+  const commit = createCommitter(context, ["masters"]);
 
   serve(pullMasters, ({ actor, query }) =>
     readTogether(db, (tx) => readFeed(tx, actor, query.since)),

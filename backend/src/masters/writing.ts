@@ -1,7 +1,9 @@
+import type { Topic } from "@milkshed/domain/events";
 import { Refusal } from "@milkshed/domain/refusals";
 import { nextStamp } from "../db/counters";
 import { type Database, type Transaction, transaction } from "../db/database";
 import { violatedUnique } from "../db/errors";
+import type { Context } from "../http/context";
 
 /** One change to the masters. It holds the feed's counter, so what it reads stays true until it commits. */
 export interface MastersWrite {
@@ -34,6 +36,25 @@ export async function writeMasters<Result>(
       ? new Refusal("already_taken", takenByIndex[index] ?? takenId)
       : error;
   }
+}
+
+type CommitMasters = <Result>(
+  work: (write: MastersWrite) => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a `writeMasters` that also publishes `topics` to every client after the commit. */
+export function createCommitter(
+  { db, now, publish }: Context,
+  topics: Topic[],
+): CommitMasters {
+  return async (work) => {
+    const result = await writeMasters(db, now, work);
+    publish(
+      { office: true, haulers: true },
+      { type: "changed", data: { topics } },
+    );
+    return result;
+  };
 }
 
 /** The row that was asked for by id. */

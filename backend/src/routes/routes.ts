@@ -2,25 +2,19 @@ import * as endpoints from "@milkshed/domain/endpoints/routes";
 import { dayOf } from "@milkshed/domain/time";
 import type { Context } from "../http/context";
 import { readDairy } from "../masters/dairy";
-import { found, type MastersWrite, writeMasters } from "../masters/writing";
+import { createCommitter, found } from "../masters/writing";
 import { describeRoutes, readExpectedLbs } from "./describe";
 import { readRouteNames, readRoutePage } from "./list";
 import { addRepeats, addRoute, changeRoute, moveStopBetween } from "./planning";
 
-export function serveRoutes({ db, now, serve, publish }: Context): void {
-  async function commit<Result>(
-    work: (write: MastersWrite) => Promise<Result>,
-  ): Promise<Result> {
-    const result = await writeMasters(db, now, work);
-    publish(
-      { office: true, haulers: true },
-      {
-        type: "changed",
-        data: { topics: ["routes", "masters", "loads", "fleet"] },
-      },
-    );
-    return result;
-  }
+export function serveRoutes(context: Context): void {
+  const { db, now, serve } = context;
+  const commit = createCommitter(context, [
+    "routes",
+    "masters",
+    "loads",
+    "fleet",
+  ]);
   const describe = async (id: string): Promise<endpoints.RouteProgress> =>
     found(await describeRoutes(db, [id]));
 
