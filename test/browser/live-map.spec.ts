@@ -1,8 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { Page } from "@playwright/test";
 import { freePort, LOOPBACK } from "../../dev/ports";
-import { farmSpot } from "../support/dairy";
+import { farmSpot, now } from "../support/dairy";
 import { pingFor } from "../support/pings";
 import { expect, expectAccessible, test } from "./fixtures";
 import { startShift } from "./hauler-steps";
@@ -32,12 +33,10 @@ test("driving 1 km moves the portal's marker, and revoking location shows there"
 
   // From here only the socket can move the marker.
   await office.route("**/fleet", () => {});
-  await phone
-    .context()
-    .setGeolocation({
-      latitude: farmSpot.lat - 0.009,
-      longitude: farmSpot.lng,
-    });
+  await phone.context().setGeolocation({
+    latitude: farmSpot.lat - 0.009,
+    longitude: farmSpot.lng,
+  });
   await expect(async () => {
     await phone.clock.runFor(10_000);
     expect((await marker.boundingBox()).y).toBeGreaterThan(before.y + 3);
@@ -101,6 +100,28 @@ test("the fleet list opens a hauler's card by keyboard, and names stay text", as
   await office.goBack();
   await card.getByRole("button", { name: "Message" }).click();
   await expect(office).toHaveURL(new RegExp(`hauler=${by.user.id}`));
+});
+
+test("a shift with no signal and no load is marked abandoned from its card", async ({
+  dairy,
+  open,
+}) => {
+  const shift = await dairy.hauler.sync("shift", {
+    id: randomUUID(),
+    truckId: dairy.truck.id,
+    startOdo: 1000,
+    startedAt: now(),
+  });
+  await dairy.hauler.request("POST", "/sync/pings", [
+    pingFor(shift.id, 22 * 60_000),
+  ]);
+  const office = await open(dairy.dispatcher);
+
+  await office.getByRole("button", { name: "No signal" }).click();
+  await office.getByRole("button", { name: "Mark shift abandoned" }).click();
+  await office.getByRole("button", { name: "Mark abandoned" }).click();
+
+  await expect(office.getByText("Nobody is on shift")).toBeVisible();
 });
 
 const withTiles = test.extend({

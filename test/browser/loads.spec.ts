@@ -8,10 +8,7 @@ async function confirm(page, name: string) {
   await expect(dialog).toBeHidden();
 }
 
-async function keyInTicket(page, farm: string, reading: string) {
-  await page.getByRole("button", { name: "Add ticket" }).click();
-  await page.getByRole("searchbox", { name: "Find a producer" }).fill(farm);
-  await page.getByRole("button", { name: farm }).click();
+async function submitPaperTicket(page, reading: string) {
   await page.getByRole("textbox", { name: "Stick reading" }).fill(reading);
   await page.getByRole("textbox", { name: "Milk temperature" }).fill("3.2");
   await page
@@ -25,26 +22,30 @@ test("when a phone dies the office finishes its load from paper, and later corre
   dairy,
   open,
 }) => {
-  const trip = await dairy.startLoad();
-  await dairy.addFarm("Paper Farm");
+  const phoneFarm = await dairy.addFarm("Phone Farm");
+  const route = await dairy.addRoute("North", [
+    phoneFarm,
+    await dairy.addFarm("Paper Farm"),
+  ]);
+  const trip = await dairy.startLoad({ routeId: route.id });
   const page = await open(dairy.dispatcher);
   await page.getByRole("link", { name: "Loads" }).click();
   const row = page.getByRole("row", { name: "Harper Hauler" });
   await row.click();
-  await trip.pickUp(await dairy.addFarm("Phone Farm"), 30_000);
+  await trip.pickUp(phoneFarm, 30_000);
   await expect(row).toContainText("30,000");
 
   await page.getByRole("button", { name: "Mark shift abandoned" }).click();
   await page.getByRole("button", { name: "Mark abandoned" }).click();
   await expect(row).toContainText("Shift abandoned");
-  await keyInTicket(page, "Paper Farm", "100");
+  await page
+    .getByRole("button", { name: "Key in a ticket for Paper Farm" })
+    .click();
+  await submitPaperTicket(page, "100");
 
   await page.getByRole("button", { name: "Add delivery" }).click();
-  await page
-    .getByRole("dialog")
-    .getByLabel("Plant")
-    .selectOption({ label: "Lakeside Plant" });
   await page.getByLabel("Scale weight").fill("38,000");
+  await expect(page.getByRole("dialog")).toContainText("2,000 lbs under");
   await expectAccessible(page);
   await confirm(page, "Save delivery");
   await page.getByRole("button", { name: "Close load" }).click();
@@ -59,11 +60,15 @@ test("when a phone dies the office finishes its load from paper, and later corre
   await expect(page.getByRole("list", { name: "History" })).toContainText(
     /Edited by Drew Dispatch.*38,000.*39,880/,
   );
+  // Tickets are ordered by pickup time, and the paper one's 00:00 is the day's earliest.
   expect(
     await dairy.dispatcher.call(getLoad, { params: trip.load }),
   ).toMatchObject({
     scaleLbs: 39_880,
-    tickets: [{ flags: [] }, { lbs: 10_000, flags: ["keyed"] }],
+    tickets: [
+      { lbs: 10_000, flags: ["keyed"] },
+      { lbs: 30_000, flags: [] },
+    ],
   });
 
   await page.getByRole("button", { name: "Cancelled" }).click();
@@ -84,7 +89,10 @@ test("a load that no phone ever sent is opened from paper", async ({
   await page.getByLabel("Starting odometer").fill("120,400");
   await page.getByRole("button", { name: "Open load" }).click();
 
-  await keyInTicket(page, "Paper Farm", "64");
+  await page.getByRole("button", { name: "Add ticket" }).click();
+  await page.getByRole("searchbox", { name: "Find a producer" }).fill("Paper");
+  await page.getByRole("button", { name: "Paper Farm" }).click();
+  await submitPaperTicket(page, "64");
   await expect(page.getByRole("row", { name: "Harper Hauler" })).toContainText(
     "6,400",
   );

@@ -127,6 +127,27 @@ test("two editors get a clear conflict, and a ticket that changes while open can
   });
 });
 
+test("an editor who keeps their version after a conflict saves it over the other change", async ({
+  dairy,
+  open,
+}) => {
+  const colleague = payrollDesk(dairy.admin);
+  const trip = await dairy.startLoad();
+  const ticket = await trip.pickUp(await dairy.addFarm("Ash Farm"), 4000);
+  const page = await openTickets(await open(dairy.dispatcher));
+  await page.getByRole("row", { name: /Ash Farm/ }).click();
+  await button(page, "Edit").click();
+  await page.getByRole("textbox", { name: "Stick reading" }).fill("41");
+
+  await colleague.edit(ticket, { reading: 42 });
+  await button(page, "Keep mine").click();
+  await giveReason(page, "From the receipt", "Save ticket");
+
+  await expect(page.getByRole("list", { name: "History" })).toContainText(
+    /Edited by Drew Dispatch.*Pounds 4,200 → 4,100/,
+  );
+});
+
 test("held tickets are fixed, released without a sample, or dismissed", async ({
   dairy,
   open,

@@ -61,3 +61,29 @@ test("a dispatcher plans a repeating route, reorders it and moves a stop to anot
     "0 of 2 stops",
   );
 });
+
+test("a route edit that is kept after a conflict leaves the colleague's other change intact", async ({
+  dairy,
+  open,
+}) => {
+  const aspen = await dairy.addFarm("Aspen Acres");
+  const birch = await dairy.addFarm("Birch Hollow");
+  const route = await dairy.addRoute("North", [aspen, birch]);
+  const page = await open(dairy.dispatcher);
+  await page.getByRole("link", { name: "Routes" }).click();
+  await page.getByRole("row", { name: "North" }).click();
+  await page.getByRole("button", { name: "Edit" }).click();
+  const sheet = page.getByRole("dialog", { name: "Edit route" });
+  await sheet.getByLabel("Name").fill("North Ridge");
+
+  await dairy.admin.request("PATCH", `/routes/${route.id}`, {
+    stops: [birch.id],
+  });
+  await expect(sheet).toContainText("It now has the stops Birch Hollow.");
+  await sheet.getByRole("button", { name: "Keep mine" }).click();
+  await sheet.getByRole("button", { name: "Save route" }).click();
+
+  await expect(page.getByRole("row", { name: "North Ridge" })).toContainText(
+    "0 of 1 stop",
+  );
+});

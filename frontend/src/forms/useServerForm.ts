@@ -1,33 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from "react-hook-form";
-import type { TextInputProps } from "react-native";
+import type { DefaultValues, FieldValues } from "react-hook-form";
 import type * as z from "zod";
-import { useSingleFlight } from "@/hooks/useSingleFlight";
-import { ServerError } from "@/services/server";
+import { type SubmitForm, useSubmitForm } from "@/hooks/useSubmitForm";
 
-type ReturnKey = Pick<
-  TextInputProps,
-  "returnKeyType" | "submitBehavior" | "onSubmitEditing"
->;
-
-export interface ServerForm<Values extends FieldValues, Checked = Values> {
-  form: UseFormReturn<Values, unknown, Checked>;
-  submit: () => Promise<void>;
-  busy: boolean;
-  /** Why the last try failed, unless a field shows it. */
-  failure: string | null;
-  /** Makes a field's return key move to the next field, or submit when there is none. */
-  returnKey: (next?: Path<Values>) => ReturnKey;
-}
-
-/** A form that is checked by its endpoint's schema, and shows the server's refusal where it belongs. */
+/** A `useSubmitForm` that validates with a zod `schema`. */
 export function useServerForm<
   Values extends FieldValues,
   Checked extends FieldValues,
@@ -35,45 +11,6 @@ export function useServerForm<
   schema: z.ZodType<Checked, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
   send: (values: Checked) => Promise<void>,
-): ServerForm<Values, Checked> {
-  const form = useForm<Values, unknown, Checked>({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
-  const [failure, setFailure] = useState<string | null>(null);
-  const { running, run } = useSingleFlight(setFailure);
-
-  async function sendChecked(values: Checked): Promise<void> {
-    try {
-      await send(values);
-    } catch (error) {
-      if (!(
-        error instanceof ServerError &&
-        error.field &&
-        error.field in values
-      ))
-        throw error;
-      form.setError(
-        error.field as Path<Values>,
-        { message: error.message },
-        { shouldFocus: true },
-      );
-    }
-  }
-
-  function submit(): Promise<void> {
-    setFailure(null);
-    return run(form.handleSubmit(sendChecked));
-  }
-
-  function returnKey(next?: Path<Values>): ReturnKey {
-    if (!next) return { returnKeyType: "go", onSubmitEditing: submit };
-    return {
-      returnKeyType: "next",
-      submitBehavior: "submit",
-      onSubmitEditing: () => form.setFocus(next),
-    };
-  }
-
-  return { form, submit, busy: running, failure, returnKey };
+): SubmitForm<Values, Checked> {
+  return useSubmitForm(zodResolver(schema), defaultValues, send);
 }

@@ -1,4 +1,9 @@
-import { useState, type ComponentProps, type ReactElement } from "react";
+import {
+  type ComponentProps,
+  type ReactElement,
+  useMemo,
+  useState,
+} from "react";
 import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
@@ -6,7 +11,7 @@ import { LoadingState } from "@/components/LoadingState";
 import { Notice } from "@/components/Notice";
 import { Panel } from "@/components/Panel";
 import { space } from "@/constants/metrics";
-import { CHECK_WIDTH, columnsThatFit } from "./tableColumns";
+import { CHECK_WIDTH, fitColumns } from "./tableColumns";
 import { TableGrid, type TableGridProps } from "./TableGrid";
 
 export interface DataTableProps<Row> extends Omit<TableGridProps<Row>, "rows"> {
@@ -29,7 +34,14 @@ export function DataTable<Row>({
   ...grid
 }: DataTableProps<Row>): ReactElement {
   const [width, setWidth] = useState(Infinity);
-  const room = width - 2 * INSET - (grid.checked ? CHECK_WIDTH : 0);
+  const availableWidth = width - 2 * INSET - (grid.checked ? CHECK_WIDTH : 0);
+  const visibleColumns = useMemo(
+    () => fitColumns(columns, availableWidth),
+    [columns, availableWidth],
+  );
+  const droppedFlagColumn = columns.find(
+    (column) => column.isFlagged && !visibleColumns.includes(column),
+  );
 
   return (
     <Panel
@@ -41,7 +53,8 @@ export function DataTable<Row>({
           <TableGrid
             {...grid}
             rows={rows}
-            columns={columnsThatFit(columns, room)}
+            columns={visibleColumns}
+            isFlagged={droppedFlagColumn?.isFlagged}
           />
           {error && (
             <Notice

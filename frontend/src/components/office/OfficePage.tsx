@@ -89,7 +89,7 @@ export function OfficePage({
       ) : null}
       <View
         style={
-          scroll ? styles.column : [styles.row, compact && styles.unanchored]
+          scroll ? styles.column : [styles.row, compact && styles.compactRow]
         }
       >
         {children}
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   strip: { flexBasis: "100%" },
-  chips: { alignItems: "center", gap: space.sm },
+  chips: { flexGrow: 1, alignItems: "center", gap: space.sm },
   summary: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   tile: { flexGrow: 1, flexBasis: 0, flexDirection: "row" },
   halfTile: { flexBasis: "40%" },
@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: space.lg,
   },
-  // Lets a side panel cover the whole page, heading and all.
-  unanchored: { position: "static" },
+  // A side panel covers the whole page, which must fit the window for the panel's footer to show.
+  compactRow: { position: "static", minHeight: 160 },
   column: { flexGrow: 1, gap: space.lg },
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Panel } from "@/components/Panel";
@@ -6,6 +6,7 @@ import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
 import { useOfficeLayout } from "@/hooks/useOfficeLayout";
 import { themedStyles } from "@/hooks/useTheme";
+import { isDialogOpen } from "./isDialogOpen";
 
 interface SidePanelProps {
   title: string;
@@ -25,7 +26,7 @@ function closesPanel({ key, target }: KeyboardEvent): boolean {
     (target instanceof HTMLInputElement ||
       target instanceof HTMLTextAreaElement) &&
     target.value !== "";
-  return key === "Escape" && !typing && !document.querySelector("[aria-modal]");
+  return key === "Escape" && !typing && !isDialogOpen();
 }
 
 /** The open record: beside its table at a desk, and over it in a narrow window. */
@@ -131,6 +132,8 @@ const useStyles = themedStyles((p) =>
       gap: space.sm,
       padding: space.gutter,
       paddingTop: space.md,
+      borderTopWidth: 1,
+      borderTopColor: p.line,
     },
   }),
 );

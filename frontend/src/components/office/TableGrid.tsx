@@ -12,6 +12,8 @@ export interface TableGridProps<Row> {
   rowKey: (row: Row) => string;
   /** Names the row's check box. */
   rowLabel?: (row: Row) => string;
+  /** Puts a flag icon in the first cell of the rows that it is true for. */
+  isFlagged?: (row: Row) => boolean;
   /** Called near the end of the rows. Leave it out while there is no page to ask for. */
   loadMore?: () => void;
   openKey?: string | null;
@@ -27,6 +29,7 @@ export function TableGrid<Row>({
   rows,
   rowKey,
   rowLabel,
+  isFlagged,
   loadMore,
   openKey,
   onOpen,
@@ -103,6 +106,7 @@ export function TableGrid<Row>({
           row={row}
           index={index}
           columns={columns}
+          flagged={isFlagged?.(row) ?? false}
           open={rowKey(row) === openKey}
           outlined={byKeyboard && index === cursor}
           onFocus={() => pointAt(index)}

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { Txt } from "@/components/Txt";
 import { themedStyles } from "@/hooks/useTheme";
 import {
   cellStyle,
   CHECK_WIDTH,
+  type Column,
   HEAD_HEIGHT,
   ROW_HEIGHT,
-  type Column,
 } from "./tableColumns";
 
 interface TableHeadProps<Row> {
@@ -43,6 +44,7 @@ interface TableRowProps<Row> extends TableHeadProps<Row> {
   id: string;
   row: Row;
   index: number;
+  flagged: boolean;
   open: boolean;
   /** The keyboard is on this row. */
   outlined: boolean;
@@ -59,6 +61,7 @@ export function TableRow<Row>({
   index,
   columns,
   checkBox,
+  flagged,
   open,
   outlined,
   onFocus,
@@ -87,7 +90,7 @@ export function TableRow<Row>({
           {checkBox}
         </View>
       ) : null}
-      {columns.map((column) => {
+      {columns.map((column, columnIndex) => {
         const content = column.cell(row);
         return (
           <View key={column.title} {...gridCell} style={cellStyle(column)}>
@@ -97,6 +100,11 @@ export function TableRow<Row>({
               </Txt>
             ) : (
               content
+            )}
+            {flagged && columnIndex === 0 && (
+              <View role="img" aria-label="Flagged">
+                <Icon name="flag" size={16} tone="warn" />
+              </View>
             )}
           </View>
         );

@@ -12,23 +12,32 @@ export interface Column<Row> {
   /** When the table is too narrow, 1 goes first, then 2. A column without one stays. */
   drop?: number;
   cell: (row: Row) => ReactNode;
+  /** While this column is dropped, a row for which this is true gets a flag icon in its first cell. */
+  isFlagged?: (row: Row) => boolean;
 }
 
 export const ROW_HEIGHT = 58;
 export const HEAD_HEIGHT = 44;
 export const CHECK_WIDTH = 40;
 
-export function columnsThatFit<Row>(
+/** Returns the columns that fit `availableWidth`, keeping those with the highest `drop` first. */
+export function fitColumns<Row>(
   columns: readonly Column<Row>[],
-  room: number,
-): readonly Column<Row>[] {
-  const needed = columns.reduce((sum, { width }) => sum + width, 0);
-  const next = Math.min(...columns.map(({ drop }) => drop ?? Infinity));
-  if (needed <= room || next === Infinity) return columns;
-  return columnsThatFit(
-    columns.filter(({ drop }) => drop !== next),
-    room,
-  );
+  availableWidth: number,
+): Column<Row>[] {
+  const required = columns.filter(({ drop }) => drop === undefined);
+  const optional = columns
+    .filter(({ drop }) => drop !== undefined)
+    .sort((a, b) => (b.drop ?? 0) - (a.drop ?? 0));
+
+  const kept = new Set(required);
+  let usedWidth = required.reduce((sum, { width }) => sum + width, 0);
+  for (const column of optional) {
+    if (usedWidth + column.width > availableWidth) continue;
+    kept.add(column);
+    usedWidth += column.width;
+  }
+  return columns.filter((column) => kept.has(column));
 }
 
 export function cellStyle<Row>({

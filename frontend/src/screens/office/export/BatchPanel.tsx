@@ -5,14 +5,13 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Caption } from "@/components/Caption";
-import { ErrorState } from "@/components/ErrorState";
-import { LoadingState } from "@/components/LoadingState";
 import { Notice } from "@/components/Notice";
+import { FactList } from "@/components/office/FactList";
+import { PendingPanel } from "@/components/office/PendingPanel";
 import { SidePanel } from "@/components/office/SidePanel";
 import { Txt } from "@/components/Txt";
 import { useDairy } from "@/hooks/useDairy";
 import { useServerData } from "@/hooks/useServerData";
-import { FactList } from "../tickets/FactList";
 import { formatPeriod } from "./exportWords";
 import { SlowWork } from "./SlowWork";
 import type { Download } from "./useDownload";
@@ -42,13 +41,12 @@ export function BatchPanel({
   } = useServerData(getBatch, { params: { id } }, []);
   if (!batch) {
     return (
-      <SidePanel title="Batch" onClose={onClose}>
-        {error ? (
-          <ErrorState body={error.message} onRetry={refetch} />
-        ) : (
-          <LoadingState />
-        )}
-      </SidePanel>
+      <PendingPanel
+        title="Batch"
+        error={error}
+        refetch={refetch}
+        onClose={onClose}
+      />
     );
   }
 

@@ -54,13 +54,16 @@ export function OfficeMenu({
             Milkshed
           </Txt>
           {unread ? (
-            <View>
+            <Touchable
+              onPress={() => navigation.navigate("Inbox")}
+              style={styles.unread}
+            >
               <StatusPill
                 label={`${unread} unread`}
                 tone="brand"
                 icon="chatbubbles"
               />
-            </View>
+            </Touchable>
           ) : null}
         </View>
       ) : (
@@ -83,7 +86,7 @@ export function OfficeMenu({
   );
 }
 
-const useStyles = themedStyles((p) =>
+const useStyles = themedStyles((p, m) =>
   StyleSheet.create({
     bar: {
       flexDirection: "row",
@@ -95,6 +98,7 @@ const useStyles = themedStyles((p) =>
       borderBottomColor: p.line,
     },
     name: { flex: 1 },
+    unread: { minHeight: m.target, justifyContent: "center" },
     drawer: { flex: 1, flexDirection: "row", backgroundColor: p.scrim },
     outside: { flex: 1 },
   }),

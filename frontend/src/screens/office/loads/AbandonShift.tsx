@@ -31,7 +31,7 @@ export function AbandonShift({
       />
       <ConfirmSheet
         visible={asking}
-        title={`Mark ${haulerName}'s shift abandoned?`}
+        title={`Mark ${haulerName}’s shift abandoned?`}
         body="Do this when a phone is dead or lost. The truck leaves the map and nothing is closed. If the phone comes back, so does the shift."
         confirmLabel="Mark abandoned"
         onConfirm={abandon}

@@ -1,82 +1,35 @@
 import type { LoadDetail } from "@milkshed/domain/endpoints/loads";
-import { roomFor } from "@milkshed/domain/loads";
-import { dayOf } from "@milkshed/domain/time";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
-import { ReasonSheet } from "@/components/ReasonSheet";
-import { VarianceNotice } from "@/forms/delivery/VarianceNotice";
-import { useDairy } from "@/hooks/useDairy";
-import { useOfficeOperation } from "@/hooks/useOfficeOperation";
-import { TicketEditor } from "../tickets/TicketEditor";
-import { DeliveryEditor } from "./DeliveryEditor";
+import type { LoadTask } from "./LoadSheets";
 
-/** How the office finishes a load from paper when its phone cannot. */
-export function LoadActions({ load }: { load: LoadDetail }): ReactElement {
-  const send = useOfficeOperation();
-  const day = dayOf(load.createdAt, useDairy().timeZone);
-  const [task, setTask] = useState<
-    "ticket" | "delivery" | "closed" | "cancelled" | null
-  >(null);
-  const { id: loadId, status } = load;
-  const onClose = (): void => setTask(null);
+interface LoadActionsProps {
+  status: LoadDetail["status"];
+  onStartTask: (task: LoadTask) => void;
+}
 
-  async function finish(
-    as: "closed" | "cancelled",
-    reason: string,
-  ): Promise<void> {
-    await send("loadEvent", { loadId, status: as, reason });
-    onClose();
-  }
-
-  const button = (label: string, next: typeof task): ReactElement => (
+/** The buttons that finish a load from paper when its phone cannot. */
+export function LoadActions({
+  status,
+  onStartTask,
+}: LoadActionsProps): ReactElement {
+  const renderButton = (label: string, task: LoadTask): ReactElement => (
     <ActionButton
       variant="outline"
       label={label}
-      onPress={() => setTask(next)}
+      onPress={() => onStartTask(task)}
       style={styles.button}
     />
   );
 
   return (
     <>
-      {button("Add ticket", "ticket")}
-      {status !== "cancelled" && button("Add delivery", "delivery")}
-      {status === "delivering" && button("Close load", "closed")}
-      {status === "open" && button("Cancel load", "cancelled")}
-
-      {task === "ticket" && (
-        <TicketEditor
-          task={{ kind: "paper", loadId, day, roomLbs: roomFor(load) }}
-          onClose={onClose}
-        />
-      )}
-      {task === "delivery" && (
-        <DeliveryEditor
-          task={{ kind: "paper", loadId, day, plantId: load.route?.plantId }}
-          onClose={onClose}
-        />
-      )}
-      <ReasonSheet
-        visible={task === "closed"}
-        title="Close this load?"
-        body={`${load.haulerName} will no longer be able to change it.`}
-        confirmLabel="Close load"
-        onSubmit={(reason) => finish("closed", reason)}
-        onClose={onClose}
-      >
-        <VarianceNotice ticketLbs={load.totalLbs} scaleLbs={load.scaleLbs} />
-      </ReasonSheet>
-      <ReasonSheet
-        danger
-        visible={task === "cancelled"}
-        title="Cancel this load?"
-        body="Its tickets are kept and flagged for review. This cannot be undone."
-        confirmLabel="Cancel load"
-        cancelLabel="Keep it open"
-        onSubmit={(reason) => finish("cancelled", reason)}
-        onClose={onClose}
-      />
+      {renderButton("Add ticket", { kind: "addTicket" })}
+      {status !== "cancelled" &&
+        renderButton("Add delivery", { kind: "addDelivery" })}
+      {status === "delivering" && renderButton("Close load", { kind: "close" })}
+      {status === "open" && renderButton("Cancel load", { kind: "cancel" })}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import { getLoad } from "@milkshed/domain/endpoints/loads";
 import { formatLbs, formatTruck, plural } from "@milkshed/domain/format";
 import { roomFor } from "@milkshed/domain/loads";
-import type { Delivery } from "@milkshed/domain/records/delivery";
+import { dayOf, formatDay } from "@milkshed/domain/time";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Caption } from "@/components/Caption";
 import { FactRow } from "@/components/FactRow";
 import { Tanker } from "@/components/haul/Tanker";
+import { HistoryList } from "@/components/office/HistoryList";
 import { PendingPanel } from "@/components/office/PendingPanel";
 import { SidePanel } from "@/components/office/SidePanel";
 import { StatusPill } from "@/components/StatusPill";
@@ -16,11 +17,10 @@ import { loadLooks } from "@/constants/statuses";
 import { useDairy } from "@/hooks/useDairy";
 import { useServerData } from "@/hooks/useServerData";
 import { dotted } from "@/screens/hauler/dotted";
-import { HistoryList } from "../tickets/HistoryList";
-import { DeliveryEditor } from "./DeliveryEditor";
 import { LoadActions } from "./LoadActions";
 import { loadHistory } from "./loadHistory";
 import { LoadNotices } from "./LoadNotices";
+import { LoadSheets, type LoadTask } from "./LoadSheets";
 import { LoadTimeline } from "./LoadTimeline";
 import { ShiftFacts } from "./ShiftFacts";
 
@@ -47,7 +47,7 @@ export function LoadPanel({
     "tickets",
     "masters",
   ]);
-  const [editing, setEditing] = useState<Delivery | null>(null);
+  const [task, setTask] = useState<LoadTask | null>(null);
   if (!load)
     return (
       <PendingPanel
@@ -60,11 +60,14 @@ export function LoadPanel({
   return (
     <SidePanel
       title={dotted(load.haulerName, formatTruck(load.truckCode))}
-      subtitle={load.routeName ?? "No route"}
+      subtitle={dotted(
+        load.routeName ?? "No route",
+        formatDay(dayOf(load.createdAt, dairy.timeZone)),
+      )}
       badge={<StatusPill {...loadLooks[load.status]} />}
       width={WIDTH}
       onClose={onClose}
-      footer={<LoadActions load={load} />}
+      footer={<LoadActions status={load.status} onStartTask={setTask} />}
     >
       <View style={styles.summary}>
         <View>
@@ -100,21 +103,13 @@ export function LoadPanel({
       <LoadTimeline
         load={load}
         onOpenTicket={onOpenTicket}
-        onEditDelivery={setEditing}
+        onStartTask={setTask}
       />
       <Caption>History</Caption>
       <HistoryList entries={loadHistory(load, dairy)} />
       <ShiftFacts load={load} />
-      {editing && (
-        <DeliveryEditor
-          task={{
-            kind: "edit",
-            deliveryId: editing.id,
-            baseVersion: editing.version,
-            before: editing,
-          }}
-          onClose={() => setEditing(null)}
-        />
+      {task && (
+        <LoadSheets load={load} task={task} onClose={() => setTask(null)} />
       )}
     </SidePanel>
   );

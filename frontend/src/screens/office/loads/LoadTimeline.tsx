@@ -1,26 +1,27 @@
 import type { LoadDetail } from "@milkshed/domain/endpoints/loads";
 import { formatLbs, formatTemperature } from "@milkshed/domain/format";
-import type { Delivery } from "@milkshed/domain/records/delivery";
 import { formatTime } from "@milkshed/domain/time";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/IconButton";
 import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
+import { FlagPills } from "@/components/office/FlagPills";
+import { reviewLooks } from "@/components/office/reviewLooks";
+import { RowList } from "@/components/office/RowList";
+import { StopRow } from "@/components/office/StopRow";
 import { StatusPill } from "@/components/StatusPill";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
 import { useDairy } from "@/hooks/useDairy";
 import { dotted } from "@/screens/hauler/dotted";
-import { Facts } from "../masters/parts/Facts";
-import { StopRow } from "../routes/StopRow";
-import { FlagPills } from "../tickets/FlagPills";
-import { reviewLooks } from "../tickets/reviewLooks";
+import type { LoadTask } from "./LoadSheets";
 import { type TimelineEntry, timelineOf } from "./timeline";
 
 interface LoadTimelineProps {
   load: LoadDetail;
   onOpenTicket: (ticketId: string) => void;
-  onEditDelivery: (delivery: Delivery) => void;
+  onStartTask: (task: LoadTask) => void;
 }
 
 function Weight({
@@ -50,15 +51,31 @@ function Weight({
 export function LoadTimeline({
   load,
   onOpenTicket,
-  onEditDelivery,
+  onStartTask,
 }: LoadTimelineProps): ReactElement {
   const { timeZone, temperatureUnit } = useDairy();
 
-  function row(entry: TimelineEntry): ReactElement {
-    if ("stop" in entry)
+  function renderEntry(entry: TimelineEntry): ReactElement {
+    if ("stop" in entry) {
+      const { status, producerId, producerName } = entry.stop;
       return (
-        <StopRow key={entry.key} stop={entry.stop} number={entry.number} />
+        <StopRow
+          key={entry.key}
+          stop={entry.stop}
+          number={entry.number}
+          action={
+            status === "pending" && (
+              <IconButton
+                icon="add-circle-outline"
+                tone="link"
+                label={`Key in a ticket for ${producerName}`}
+                onPress={() => onStartTask({ kind: "addTicket", producerId })}
+              />
+            )
+          }
+        />
       );
+    }
     if ("ticket" in entry) {
       const { ticket } = entry;
       const flagged =
@@ -110,7 +127,12 @@ export function LoadTimeline({
             />
           </Weight>
         }
-        onPress={voided ? undefined : () => onEditDelivery(delivery)}
+        onPress={
+          voided
+            ? undefined
+            : () =>
+                onStartTask({ kind: "editDelivery", deliveryId: delivery.id })
+        }
       />
     );
   }
@@ -118,7 +140,7 @@ export function LoadTimeline({
   const entries = timelineOf(load);
   if (entries.length === 0)
     return <Txt tone="soft">Nothing is on this load yet.</Txt>;
-  return <Facts>{entries.map(row)}</Facts>;
+  return <RowList>{entries.map(renderEntry)}</RowList>;
 }
 
 const styles = StyleSheet.create({

@@ -14,11 +14,11 @@ import { OfficePage } from "@/components/office/OfficePage";
 import { PickerField } from "@/components/PickerField";
 import { loadLooks } from "@/constants/statuses";
 import { useDairy } from "@/hooks/useDairy";
+import { usePlantChoices } from "@/hooks/useOfficeChoices";
 import { usePageDay } from "@/hooks/usePageDay";
 import { usePageParams } from "@/hooks/usePageParams";
 import { usePagedServerData, useServerData } from "@/hooks/useServerData";
 import { dotted } from "@/screens/hauler/dotted";
-import { usePlantChoices } from "../routes/useChoices";
 import { TicketPanel } from "../tickets/TicketPanel";
 import { loadColumns } from "./loadColumns";
 import { LoadPanel } from "./LoadPanel";
@@ -177,4 +177,4 @@ export function LoadsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ filter: { flexGrow: 1, width: 176 } });
+const styles = StyleSheet.create({ filter: { flexGrow: 1, width: 164 } });

@@ -1,22 +1,22 @@
 import { listOpenShifts } from "@milkshed/domain/endpoints/loads";
 import { listTrucks } from "@milkshed/domain/endpoints/masters";
 import { formatTruck } from "@milkshed/domain/format";
-import { dayOf, momentAt } from "@milkshed/domain/time";
+import { dayOf, formatDay, momentAt } from "@milkshed/domain/time";
 import { parseWhole } from "@milkshed/domain/typed-numbers";
 import { numberFrom } from "@milkshed/domain/typed-schema";
 import { odometer } from "@milkshed/domain/values";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import * as z from "zod";
 import { FormField } from "@/components/FormField";
 import { FormPicker, FormTimePicker } from "@/components/FormPicker";
+import { FieldRow, FormSheet } from "@/components/office/FormSheet";
 import { useServerForm } from "@/forms/useServerForm";
 import { useDairy } from "@/hooks/useDairy";
+import { useHaulerChoices } from "@/hooks/useOfficeChoices";
 import { useOfficeOperation } from "@/hooks/useOfficeOperation";
 import { useServerData } from "@/hooks/useServerData";
 import { useCall } from "@/hooks/useUser";
-import { FieldRow, FormSheet } from "../masters/parts/FormSheet";
-import { useHaulerChoices } from "../routes/useChoices";
+import * as z from "zod";
 
 interface PaperLoadSheetProps {
   date: string;
@@ -95,7 +95,7 @@ export function PaperLoadSheet({
 
   return (
     <FormSheet
-      title="Open a paper load"
+      title={`Open a paper load for ${formatDay(date)}`}
       subtitle="For a load that no phone has sent. You add its tickets and delivery next."
       saveLabel="Open load"
       state={state}

@@ -4,8 +4,8 @@ import { formatMoment } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { Caption } from "@/components/Caption";
 import { FactRow } from "@/components/FactRow";
+import { RowList } from "@/components/office/RowList";
 import { useDairy } from "@/hooks/useDairy";
-import { Facts } from "../masters/parts/Facts";
 import { AbandonShift } from "./AbandonShift";
 
 export function ShiftFacts({
@@ -19,7 +19,7 @@ export function ShiftFacts({
   return (
     <>
       <Caption>Shift</Caption>
-      <Facts>
+      <RowList>
         <FactRow label="Started" value={formatMoment(startedAt, timeZone)} />
         {endedAt && (
           <FactRow label="Ended" value={formatMoment(endedAt, timeZone)} />
@@ -34,7 +34,7 @@ export function ShiftFacts({
           label="Odometer"
           value={readings.map(formatNumber).join(" to ")}
         />
-      </Facts>
+      </RowList>
       {!endedAt && !abandonedAt && (
         <AbandonShift shiftId={id} haulerName={haulerName} />
       )}

@@ -2,11 +2,11 @@ import type { BoardLoad } from "@milkshed/domain/endpoints/loads";
 import { formatNumber, formatTruck, plural } from "@milkshed/domain/format";
 import { dayOf, formatMoment, formatTime } from "@milkshed/domain/time";
 import { NumberCell, TitleCell } from "@/components/office/cells";
+import { StopsCell } from "@/components/office/StopsCell";
 import type { Column } from "@/components/office/tableColumns";
 import { StatusPill } from "@/components/StatusPill";
 import { loadLooks } from "@/constants/statuses";
 import { dotted } from "@/screens/hauler/dotted";
-import { StopsCell } from "../routes/StopsCell";
 import { LoadFlagPills } from "./LoadFlagPills";
 
 export function loadColumns(
@@ -31,14 +31,14 @@ export function loadColumns(
       title: "Route",
       width: 120,
       grow: 1,
-      drop: 3,
+      drop: 2,
       cell: ({ routeName }) => routeName ?? "No route",
     },
     {
       title: "Progress",
       width: 120,
       grow: 1,
-      drop: 2,
+      drop: 3,
       cell: ({ status, stopsDone, stopCount, ticketCount }) =>
         status === "open" && stopCount > 0 ? (
           <StopsCell done={stopsDone} count={stopCount} />
@@ -67,9 +67,10 @@ export function loadColumns(
     },
     {
       title: "Flags",
-      width: 214,
+      width: 210,
       grow: 1,
       drop: 4,
+      isFlagged: ({ flags }) => flags.length > 0,
       cell: ({ flags }) => <LoadFlagPills flags={flags} />,
     },
   ];

@@ -1,6 +1,7 @@
 import type { LoadDetail } from "@milkshed/domain/endpoints/loads";
 import type { Dairy } from "@milkshed/domain/records/masters";
-import { describeChange, type HistoryEntry } from "../tickets/historyWords";
+import type { HistoryEntry } from "@/components/office/HistoryList";
+import { describeChange } from "../tickets/historyWords";
 
 /** What was done to a load, its tickets and its deliveries. Approvals are left to each ticket's own history. */
 export function loadHistory(load: LoadDetail, dairy: Dairy): HistoryEntry[] {

@@ -11,6 +11,7 @@ import {
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { IconButton } from "@/components/IconButton";
+import { isDialogOpen } from "@/components/office/isDialogOpen";
 import { ProgressBar } from "@/components/ProgressBar";
 import { StatusPill } from "@/components/StatusPill";
 import { Txt } from "@/components/Txt";
@@ -19,6 +20,7 @@ import { useNow } from "@/hooks/useNow";
 import { useOpenPage } from "@/hooks/usePageParams";
 import { themedStyles } from "@/hooks/useTheme";
 import { dotted } from "@/screens/hauler/dotted";
+import { AbandonShift } from "../loads/AbandonShift";
 import { ago, fleetLooks, nameOf, routeProgress } from "./fleetWords";
 
 interface HaulerCardProps {
@@ -42,7 +44,8 @@ export function HaulerCard({
   const now = useNow(SECOND) + clockOffset;
   const card = useRef<View>(null);
   const opener = useRef<Element>(null);
-  const { load, at } = hauler;
+  const { load, at, status } = hauler;
+  const isUnreachable = status === "no_signal" || status === "location_off";
   const aboard = load ? lbsAboard(load) : 0;
 
   useLayoutEffect(() => {
@@ -56,7 +59,9 @@ export function HaulerCard({
   }
 
   const keys: object = {
-    onKeyDownCapture: ({ key }: KeyboardEvent) => key === "Escape" && close(),
+    onKeyDownCapture({ key }: KeyboardEvent) {
+      if (key === "Escape" && !isDialogOpen()) close();
+    },
   };
 
   return (
@@ -118,6 +123,9 @@ export function HaulerCard({
           />
         )}
       </View>
+      {isUnreachable && (
+        <AbandonShift shiftId={hauler.shiftId} haulerName={hauler.name} />
+      )}
     </View>
   );
 }

@@ -2,13 +2,14 @@ import { getMastersSummary } from "@milkshed/domain/endpoints/masters";
 import type { ReactElement } from "react";
 import {
   ScrollView,
+  type StyleProp,
   StyleSheet,
   View,
-  type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
+import { RowList } from "@/components/office/RowList";
 import { Panel } from "@/components/Panel";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Txt } from "@/components/Txt";
@@ -16,7 +17,6 @@ import { space } from "@/constants/metrics";
 import { useOpenPage } from "@/hooks/usePageParams";
 import { useServerData } from "@/hooks/useServerData";
 import { useUser } from "@/hooks/useUser";
-import { Facts } from "./parts/Facts";
 import { setUpSteps } from "./setUpSteps";
 
 /** Leads a new dairy to its first route, and is gone once it can haul. */
@@ -56,7 +56,7 @@ export function GettingStarted({
         segments={[{ value: finished }]}
       />
       <ScrollView>
-        <Facts>
+        <RowList>
           {steps.map(
             (
               { title, hint, done, adminOnly, page = "Masters", params },
@@ -84,7 +84,7 @@ export function GettingStarted({
               );
             },
           )}
-        </Facts>
+        </RowList>
       </ScrollView>
     </Panel>
   );

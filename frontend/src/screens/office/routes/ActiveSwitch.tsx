@@ -46,7 +46,7 @@ export function ActiveSwitch({
         danger
         visible={asking}
         title={`Deactivate ${route.name}?`}
-        body={`It leaves ${route.haulerName}'s phone. Tickets already made on it are kept.`}
+        body={`It leaves ${route.haulerName}’s phone. Tickets already made on it are kept.`}
         confirmLabel="Deactivate"
         onConfirm={() => setActive(false)}
         onClose={() => setAsking(false)}

@@ -5,14 +5,14 @@ import {
   type StopProgress,
 } from "@milkshed/domain/endpoints/routes";
 import type { ReactElement } from "react";
-import * as z from "zod";
 import { FormPicker } from "@/components/FormPicker";
+import { FormSheet } from "@/components/office/FormSheet";
 import { useServerForm } from "@/forms/useServerForm";
 import { useServerData } from "@/hooks/useServerData";
 import { useWrite } from "@/hooks/useWrite";
 import { dotted } from "@/screens/hauler/dotted";
 import { showToast } from "@/stores/toast";
-import { FormSheet } from "../masters/parts/FormSheet";
+import * as z from "zod";
 
 interface MoveStopSheetProps {
   route: RouteProgress;
@@ -63,7 +63,7 @@ export function MoveStopSheet({
         hint={
           others?.length === 0
             ? "This day has no other route. Plan one first."
-            : "It becomes that route's last stop."
+            : "It becomes that route’s last stop."
         }
         options={
           others?.map(({ id, name, haulerName }) => ({

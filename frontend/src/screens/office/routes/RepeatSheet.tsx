@@ -5,10 +5,10 @@ import {
 import { plural } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { FormDatePicker, FormPicker } from "@/components/FormPicker";
+import { FieldRow, FormSheet } from "@/components/office/FormSheet";
 import { useServerForm } from "@/forms/useServerForm";
 import { useWrite } from "@/hooks/useWrite";
 import { showToast } from "@/stores/toast";
-import { FieldRow, FormSheet } from "../masters/parts/FormSheet";
 import {
   readRepeat,
   repeatOptions,

@@ -8,17 +8,17 @@ import { FactRow } from "@/components/FactRow";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { PendingPanel } from "@/components/office/PendingPanel";
+import { RowList } from "@/components/office/RowList";
 import { SidePanel } from "@/components/office/SidePanel";
+import { StopRow } from "@/components/office/StopRow";
 import { useServerData } from "@/hooks/useServerData";
 import { dotted } from "@/screens/hauler/dotted";
-import { Facts } from "../masters/parts/Facts";
 import { ActiveSwitch } from "./ActiveSwitch";
 import { MoveStopSheet } from "./MoveStopSheet";
 import { RepeatSheet } from "./RepeatSheet";
 import { RoutePill } from "./routeColumns";
 import { expectedTotal, overflowWords, pickedUpLbs } from "./routeFigures";
 import { RouteSheet } from "./RouteSheet";
-import { StopRow } from "./StopRow";
 
 const WIDTH = 410;
 
@@ -78,7 +78,7 @@ export function RoutePanel({
           {...overflowWords(route.overflow)}
         />
       )}
-      <Facts>
+      <RowList>
         <FactRow label="Picked up" value={formatLbs(pickedUpLbs(route))} />
         <FactRow
           label="Expected in all"
@@ -95,9 +95,9 @@ export function RoutePanel({
             route.repeatsUntil ? `Until ${formatDay(route.repeatsUntil)}` : "No"
           }
         />
-      </Facts>
+      </RowList>
       <Caption>{plural(route.progress.length, "stop")}</Caption>
-      <Facts>
+      <RowList>
         {route.progress.map((stop, index) => (
           <StopRow
             key={stop.producerId}
@@ -115,7 +115,7 @@ export function RoutePanel({
             }
           />
         ))}
-      </Facts>
+      </RowList>
       {task === "edit" && <RouteSheet date={route.date} {...sheet} />}
       {task === "repeat" && <RepeatSheet {...sheet} />}
       {typeof task === "object" && task && (

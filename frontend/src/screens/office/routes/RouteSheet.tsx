@@ -3,29 +3,32 @@ import {
   type RouteProgress,
   updateRoute,
 } from "@milkshed/domain/endpoints/routes";
-import { MAX_STOPS, routePlanSchema } from "@milkshed/domain/records/masters";
 import { formatDay } from "@milkshed/domain/time";
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
-import * as z from "zod";
 import { CheckBox } from "@/components/CheckBox";
 import { FormField } from "@/components/FormField";
 import { FormDatePicker, FormPicker } from "@/components/FormPicker";
+import { ConflictNotice } from "@/components/office/ConflictNotice";
+import { FieldRow, FormSheet } from "@/components/office/FormSheet";
+import { useEditConflict } from "@/forms/useEditConflict";
 import { useServerForm } from "@/forms/useServerForm";
+import { useHaulerChoices, usePlantChoices } from "@/hooks/useOfficeChoices";
 import { usePageDay } from "@/hooks/usePageDay";
 import { usePageParams } from "@/hooks/usePageParams";
 import { useWrite } from "@/hooks/useWrite";
 import { showToast } from "@/stores/toast";
-import { FieldRow, FormSheet } from "../masters/parts/FormSheet";
+import { readRepeat, repeatOptions } from "./repeatText";
 import {
-  readRepeat,
-  repeatOptions,
-  repeatTextSchema,
-  suggestedUntil,
-} from "./repeatText";
-import { plannedStopSchema, StopsEditor } from "./StopsEditor";
-import { useHaulerChoices, usePlantChoices } from "./useChoices";
+  describeRoute,
+  getChangedFields,
+  getInitialValues,
+  routeFormSchema,
+  type RouteFormValues,
+  toRoutePlan,
+} from "./routeForm";
+import { StopsEditor } from "./StopsEditor";
 
 interface RouteSheetProps {
   date: string;
@@ -33,17 +36,6 @@ interface RouteSheetProps {
   route?: RouteProgress;
   onClose: () => void;
 }
-
-const schema = routePlanSchema.pick({ name: true, date: true }).extend({
-  ...repeatTextSchema.shape,
-  haulerId: z.string().min(1, "Pick a hauler"),
-  plantId: z.string(),
-  stops: z
-    .array(plannedStopSchema)
-    .min(1, "Add at least one stop")
-    .max(MAX_STOPS, `A route takes at most ${MAX_STOPS} stops`),
-  laterToo: z.boolean(),
-});
 
 export function RouteSheet({
   date,
@@ -53,53 +45,40 @@ export function RouteSheet({
   const write = useWrite("routes", "masters");
   const [, setParams] = usePageParams();
   const { today } = usePageDay();
-  // Fixed as the sheet opens, so that a retry plans no twin and a change made meanwhile is noticed.
-  const [{ id, version }] = useState(
-    () => route ?? { id: randomUUID(), version: undefined },
-  );
-  const haulers = useHaulerChoices(route?.haulerId);
-  const plants = usePlantChoices(route?.plantId);
+  // A stable id stops a retried request from creating a second route.
+  const [id] = useState(() => route?.id ?? randomUUID());
+  const [initialValues] = useState(() => getInitialValues(date, route));
+  const { base, hasConflict, acknowledgeChange } = useEditConflict(route);
+  const haulers = useHaulerChoices(initialValues.haulerId);
+  const plants = usePlantChoices(initialValues.plantId);
 
-  const text = {
-    name: route?.name ?? "",
-    date,
-    haulerId: route?.haulerId ?? "",
-    plantId: route?.plantId ?? "",
-    stops: route?.progress.filter(({ planned }) => planned) ?? [],
-    every: "",
-    until: suggestedUntil(date),
-    laterToo: false,
-  };
-  const state = useServerForm(
-    schema,
-    text,
-    async ({ every, until, laterToo, ...typed }) => {
-      const plan = {
-        ...typed,
-        plantId: typed.plantId || null,
-        stops: typed.stops.map(({ producerId }) => producerId),
-      };
-      if (route)
-        await write(updateRoute, {
+  async function saveRoute(values: RouteFormValues): Promise<void> {
+    const plan = toRoutePlan(values);
+    const saved = base
+      ? await write(updateRoute, {
           params: { id },
-          body: { ...plan, version, laterToo },
-        });
-      else
-        await write(createRoute, {
+          body: {
+            ...getChangedFields(toRoutePlan(initialValues), plan),
+            version: base.version,
+            laterToo: values.laterToo,
+          },
+        })
+      : await write(createRoute, {
           body: {
             ...plan,
             id,
-            repeat: every ? readRepeat({ every, until }) : undefined,
+            repeat: values.every ? readRepeat(values) : undefined,
           },
         });
-      showToast({ title: "Route saved", body: plan.name });
-      setParams({
-        route: id,
-        date: plan.date === today ? undefined : plan.date,
-      });
-      onClose();
-    },
-  );
+    showToast({ title: "Route saved", body: saved.name });
+    setParams({
+      route: id,
+      date: saved.date === today ? undefined : saved.date,
+    });
+    onClose();
+  }
+
+  const state = useServerForm(routeFormSchema, initialValues, saveRoute);
   const { control } = state.form;
   const repeats = useWatch({ control, name: "every" }) !== "";
 
@@ -108,6 +87,16 @@ export function RouteSheet({
       title={route ? "Edit route" : "New route"}
       saveLabel="Save route"
       state={state}
+      conflictNotice={
+        hasConflict && !state.busy && base && route ? (
+          <ConflictNotice
+            noun="route"
+            baseFacts={describeRoute(base)}
+            currentFacts={describeRoute(route)}
+            onAcknowledge={acknowledgeChange}
+          />
+        ) : undefined
+      }
       onClose={onClose}
     >
       <FieldRow>

@@ -2,7 +2,6 @@ import { getExpectedPounds } from "@milkshed/domain/endpoints/routes";
 import { formatLbs, plural } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import * as z from "zod";
 import { Caption } from "@/components/Caption";
 import { FieldError } from "@/components/FieldError";
 import { IconButton } from "@/components/IconButton";
@@ -11,13 +10,7 @@ import { ListRow } from "@/components/ListRow";
 import { ProducerPicker } from "@/components/office/ProducerPicker";
 import { useServerData } from "@/hooks/useServerData";
 import { dotted } from "@/screens/hauler/dotted";
-
-export const plannedStopSchema = z.object({
-  producerId: z.string(),
-  producerName: z.string(),
-  producerNo: z.string(),
-});
-type PlannedStop = z.infer<typeof plannedStopSchema>;
+import type { PlannedStop } from "./routeForm";
 
 interface StopsEditorProps {
   stops: PlannedStop[];

@@ -2,11 +2,11 @@ import type { RouteProgress } from "@milkshed/domain/endpoints/routes";
 import { formatNumber } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { NumberCell, TitleCell } from "@/components/office/cells";
+import { StopsCell } from "@/components/office/StopsCell";
 import type { Column } from "@/components/office/tableColumns";
 import { StatusPill } from "@/components/StatusPill";
 import { routeLooks } from "@/constants/statuses";
 import { countStops, expectedTotal, pickedUpLbs } from "./routeFigures";
-import { StopsCell } from "./StopsCell";
 
 export function RoutePill({ route }: { route: RouteProgress }): ReactElement {
   return route.active ? (
@@ -68,6 +68,7 @@ export const routeColumns: Column<RouteProgress>[] = [
     title: "Flags",
     width: 136,
     drop: 3,
+    isFlagged: ({ overflow }) => overflow !== null,
     cell: ({ overflow }) =>
       overflow && <StatusPill tone="warn" icon="water" label="May not fit" />,
   },

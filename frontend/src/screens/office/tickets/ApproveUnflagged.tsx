@@ -10,9 +10,9 @@ import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { useCall } from "@/hooks/useUser";
+import { useWrite } from "@/hooks/useWrite";
 import { ServerError } from "@/services/server";
 import { showToast } from "@/stores/toast";
-import { useReviewCall } from "./useDecisions";
 import type { TicketView } from "./useTicketView";
 
 interface ApproveUnflaggedProps {
@@ -26,7 +26,7 @@ export function ApproveUnflagged({
   counts,
 }: ApproveUnflaggedProps): ReactElement {
   const call = useCall();
-  const decide = useReviewCall();
+  const write = useWrite("tickets", "loads");
   const [pinned, setPinned] = useState<ReplyOf<typeof previewUnflagged> | null>(
     null,
   );
@@ -44,7 +44,7 @@ export function ApproveUnflagged({
     pin,
   }: ReplyOf<typeof previewUnflagged>): Promise<void> {
     try {
-      const { approved } = await decide(approveUnflagged, {
+      const { approved } = await write(approveUnflagged, {
         body: { ...view.filter, pin },
       });
       showToast({ title: `${plural(approved, "ticket")} approved` });

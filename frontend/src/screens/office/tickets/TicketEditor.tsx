@@ -6,6 +6,7 @@ import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { ErrorState } from "@/components/ErrorState";
 import { LoadingState } from "@/components/LoadingState";
+import { ConflictNotice } from "@/components/office/ConflictNotice";
 import { Sheet } from "@/components/Sheet";
 import { SaveTicketButton } from "@/forms/ticket/SaveTicketButton";
 import {
@@ -16,22 +17,20 @@ import {
 } from "@/forms/ticket/ticketText";
 import { useSampleCheck } from "@/forms/ticket/useSampleCheck";
 import { useTicketForm } from "@/forms/ticket/useTicketForm";
+import { useEditConflict } from "@/forms/useEditConflict";
 import { useDairy } from "@/hooks/useDairy";
 import { useNow } from "@/hooks/useNow";
 import { useRuntime } from "@/hooks/useRuntime";
-import { useRefresh } from "@/hooks/useServerData";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { showToast } from "@/stores/toast";
-import { ConflictNotice } from "./editor/ConflictNotice";
+import { describeEntry } from "./editor/describeEntry";
 import { FarmFields } from "./editor/FarmFields";
 import { MilkFields } from "./editor/MilkFields";
 import { type Paperwork, paperworkSchema } from "./editor/paperwork";
 import { PaperworkFields } from "./editor/PaperworkFields";
-import { baseOf, type TicketTask } from "./editor/ticketTask";
+import { getTicketVersion, type TicketTask } from "./editor/ticketTask";
 import { useSendTicket } from "./editor/useSendTicket";
 import { useTankChoice } from "./editor/useTankChoice";
-
-export type { TicketTask };
 
 const words = {
   edit: { title: "Edit ticket", saved: "Ticket corrected" },
@@ -47,17 +46,18 @@ export function TicketEditor({
   task: TicketTask;
   onClose: () => void;
 }): ReactElement {
-  const { timeZone, temperatureUnit } = useDairy();
+  const dairy = useDairy();
+  const { timeZone, temperatureUnit } = dairy;
   const { services } = useRuntime();
-  const refresh = useRefresh();
   const today = dayOf(useNow(), timeZone);
-  const [opened] = useState(() => baseOf(task));
-  const entry = opened?.entry ?? null;
+  const current = getTicketVersion(task);
+  const { base, hasConflict, acknowledgeChange } = useEditConflict(current);
+  const [entry] = useState(current?.entry ?? null);
   const [failure, setFailure] = useState<string | null>(null);
   const [noSample, setNoSample] = useState(entry?.sampleBarcode === null);
   const { running, run } = useSingleFlight(setFailure);
-  const { ticketId, newer, send } = useSendTicket(task, opened);
-  const choice = useTankChoice(entry);
+  const { ticketId, sendTicket } = useSendTicket(task, base);
+  const choice = useTankChoice(task.kind === "paper" ? task : entry);
   const { farm, tank, chart } = choice;
 
   const sampleCheck = useSampleCheck({ ticketId });
@@ -108,7 +108,7 @@ export function TicketEditor({
     { pickedAt, reason }: Paperwork,
   ): Promise<void> {
     if (!farm || !tank || !chart) return;
-    await send(
+    await sendTicket(
       {
         ...measured,
         producerId: farm.id,
@@ -123,7 +123,6 @@ export function TicketEditor({
       body: `${formatLbs(measured.lbs)} from ${farm.name}`,
     });
     onClose();
-    await refresh("tickets", "loads", "held");
   }
 
   function save(): void {
@@ -148,17 +147,29 @@ export function TicketEditor({
       cancelLabel="Cancel"
       onClose={onClose}
       footer={
-        <SaveTicketButton
-          form={form}
-          facts={facts}
-          label={newer ? "Save my version" : "Save ticket"}
-          disabled={!chart}
-          busy={running}
-          onPress={save}
-        />
+        hasConflict && !running && base?.entry && current?.entry ? (
+          <ConflictNotice
+            noun="ticket"
+            baseFacts={describeEntry(base.entry, base.entry.tankId, dairy)}
+            currentFacts={describeEntry(
+              current.entry,
+              base.entry.tankId,
+              dairy,
+            )}
+            onAcknowledge={acknowledgeChange}
+          />
+        ) : (
+          <SaveTicketButton
+            form={form}
+            facts={facts}
+            label="Save ticket"
+            disabled={!chart}
+            busy={running}
+            onPress={save}
+          />
+        )
       }
     >
-      {entry && newer && <ConflictNotice opened={entry} newer={newer} />}
       <FarmFields choice={choice} />
       {choice.loading && <LoadingState label="Loading the tank’s chart" />}
       {choice.error && (

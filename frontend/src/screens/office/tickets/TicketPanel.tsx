@@ -1,8 +1,6 @@
 import { getTicket } from "@milkshed/domain/endpoints/review";
 import type { ReactElement } from "react";
-import { ErrorState } from "@/components/ErrorState";
-import { LoadingState } from "@/components/LoadingState";
-import { SidePanel } from "@/components/office/SidePanel";
+import { PendingPanel } from "@/components/office/PendingPanel";
 import { useServerData } from "@/hooks/useServerData";
 import { OpenTicket, type OpenTicketProps } from "./panel/OpenTicket";
 
@@ -22,12 +20,11 @@ export function TicketPanel({
   );
   if (data) return <OpenTicket key={data.id} ticket={data} {...panel} />;
   return (
-    <SidePanel title="Ticket" onClose={panel.onClose}>
-      {error ? (
-        <ErrorState body={error.message} onRetry={refetch} />
-      ) : (
-        <LoadingState />
-      )}
-    </SidePanel>
+    <PendingPanel
+      title="Ticket"
+      error={error}
+      refetch={refetch}
+      onClose={panel.onClose}
+    />
   );
 }

@@ -1,11 +1,9 @@
 import type { ListedTicket } from "@milkshed/domain/endpoints/review";
 import { dayOf } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import { DataTable } from "@/components/office/DataTable";
 import { useDairy } from "@/hooks/useDairy";
 import { useNow } from "@/hooks/useNow";
-import { useOfficeLayout } from "@/hooks/useOfficeLayout";
 import type { Paged } from "@/hooks/useServerData";
 import { emptyStateOf } from "./emptyStates";
 import { ticketColumns } from "./ticketColumns";
@@ -20,9 +18,6 @@ interface TicketTableProps {
   selection: Selection;
 }
 
-/** The narrowest window that fits the flags' column beside the panel. */
-const ROOM_FOR_BOTH = 1160;
-
 export function TicketTable({
   view,
   list,
@@ -30,11 +25,8 @@ export function TicketTable({
 }: TicketTableProps): ReactElement {
   const dairy = useDairy();
   const today = dayOf(useNow(), dairy.timeZone);
-  const { compact } = useOfficeLayout();
-  const { width } = useWindowDimensions();
   const row = useOpenRow("ticket", list.rows);
   const reviewing = view.tab === "new";
-  const narrow = compact || (row.id !== undefined && width < ROOM_FOR_BOTH);
 
   return (
     <>
@@ -44,7 +36,7 @@ export function TicketTable({
         label="Tickets"
         columns={ticketColumns(dairy, {
           today,
-          narrow,
+
           withState: view.tab === "all",
         })}
         rowKey={({ id }) => id}

@@ -14,13 +14,7 @@ import type {
 } from "@milkshed/domain/records/revision";
 import { formatDuration, formatMoment, MINUTE } from "@milkshed/domain/time";
 import type { StickUnit } from "@milkshed/domain/units";
-
-export interface HistoryEntry {
-  title: string;
-  at: string;
-  reason?: string | null;
-  details: string[];
-}
+import type { HistoryEntry } from "@/components/office/HistoryList";
 
 export interface Wording extends Dairy {
   stickUnit?: StickUnit;

@@ -3,20 +3,16 @@ import { formatNumber } from "@milkshed/domain/format";
 import type { Dairy } from "@milkshed/domain/records/masters";
 import { dayOf, formatDay, formatMoment } from "@milkshed/domain/time";
 import { fromCelsius } from "@milkshed/domain/units";
-import { View } from "react-native";
-import { Icon } from "@/components/Icon";
 import { NumberCell, TitleCell } from "@/components/office/cells";
+import { FlagPills } from "@/components/office/FlagPills";
+import { reviewLooks } from "@/components/office/reviewLooks";
 import type { Column } from "@/components/office/tableColumns";
 import { StatusPill } from "@/components/StatusPill";
-import { FlagPills } from "./FlagPills";
-import { reviewLooks } from "./reviewLooks";
 
 interface Layout {
   today: string;
   /** The list mixes tickets of several states. */
   withState: boolean;
-  /** There is no room for the flags' words, so a flagged ticket gets a mark by its name. */
-  narrow: boolean;
 }
 
 const state: Column<ListedTicket> = {
@@ -30,12 +26,14 @@ const flags: Column<ListedTicket> = {
   title: "Flags",
   width: 180,
   grow: 1,
+  drop: 5,
+  isFlagged: (ticket) => ticket.flags.length > 0,
   cell: (ticket) => <FlagPills ticket={ticket} />,
 };
 
 export function ticketColumns(
   { timeZone, temperatureUnit }: Dairy,
-  { today, withState, narrow }: Layout,
+  { today, withState }: Layout,
 ): Column<ListedTicket>[] {
   return [
     {
@@ -43,14 +41,7 @@ export function ticketColumns(
       width: 150,
       grow: 2,
       cell: (ticket) => (
-        <>
-          <TitleCell title={ticket.producerName} subtitle={ticket.producerNo} />
-          {narrow && ticket.flags.length > 0 && (
-            <View role="img" aria-label="Flagged">
-              <Icon name="flag" size={16} tone="warn" />
-            </View>
-          )}
-        </>
+        <TitleCell title={ticket.producerName} subtitle={ticket.producerNo} />
       ),
     },
     {
@@ -87,6 +78,6 @@ export function ticketColumns(
       cell: ({ sampleBarcode }) => sampleBarcode ?? "None",
     },
     ...(withState ? [state] : []),
-    ...(narrow ? [] : [flags]),
+    flags,
   ];
 }

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import { isDialogOpen } from "@/components/office/isDialogOpen";
 
 function isForPage({
   target,
@@ -16,7 +17,7 @@ function isForPage({
     metaKey ||
     altKey ||
     elsewhere ||
-    document.querySelector("[aria-modal]")
+    isDialogOpen()
   );
 }
 

@@ -23,7 +23,7 @@ const atlas = atlasFile as unknown as Topology<{
 const PANE = "counties";
 /** Under Leaflet's tiles, so that the outlines show wherever a tile does not. */
 const PANE_Z_INDEX = "150";
-const NAMES_FROM_ZOOM = 7.5;
+const NAMES_FROM_ZOOM = 8;
 
 const counties: { name: string; centre: LatLng }[] = feature(
   atlas,

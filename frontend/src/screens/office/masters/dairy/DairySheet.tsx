@@ -1,17 +1,16 @@
 import { putDairy } from "@milkshed/domain/endpoints/masters";
 import { dairyInputSchema } from "@milkshed/domain/records/master-inputs";
-import { unsetDairy, type Dairy } from "@milkshed/domain/records/masters";
+import { unsetDairy } from "@milkshed/domain/records/masters";
 import { distanceUnits, temperatureUnits } from "@milkshed/domain/units";
-import { useContext, type ReactElement } from "react";
-import { Controller } from "react-hook-form";
+import { type ReactElement, useContext } from "react";
 import type { Choice } from "@/components/ChoiceList";
 import { FormField } from "@/components/FormField";
-import { PickerField } from "@/components/PickerField";
+import { FormPicker } from "@/components/FormPicker";
+import { FieldRow, FormSheet } from "@/components/office/FormSheet";
 import { useServerForm } from "@/forms/useServerForm";
 import { DairyContext } from "@/hooks/useDairy";
+import { useWrite } from "@/hooks/useWrite";
 import { showToast } from "@/stores/toast";
-import { FieldRow, FormSheet } from "../parts/FormSheet";
-import { useSave } from "../parts/useSave";
 import { unitLabels, zoneChoices } from "./dairyChoices";
 
 const unitChoice = (value: keyof typeof unitLabels): Choice => ({
@@ -21,37 +20,17 @@ const unitChoice = (value: keyof typeof unitLabels): Choice => ({
 
 export function DairySheet({ onClose }: { onClose: () => void }): ReactElement {
   const dairy = useContext(DairyContext);
-  const save = useSave();
+  const write = useWrite("masters");
   const text = {
     ...dairy,
     name: dairy.name === unsetDairy.name ? "" : dairy.name,
   };
   const state = useServerForm(dairyInputSchema, text, async (body) => {
-    await save(putDairy, { body });
+    await write(putDairy, { body });
     showToast({ title: "Changes saved" });
     onClose();
   });
   const { control } = state.form;
-
-  const picker = (
-    name: keyof Dairy,
-    label: string,
-    options: Choice[],
-  ): ReactElement => (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <PickerField
-          label={label}
-          options={options}
-          value={field.value}
-          onChange={field.onChange}
-          error={fieldState.error?.message}
-        />
-      )}
-    />
-  );
 
   return (
     <FormSheet
@@ -67,14 +46,25 @@ export function DairySheet({ onClose }: { onClose: () => void }): ReactElement {
         autoFocus
         {...state.returnKey()}
       />
-      {picker("timeZone", "Time zone", zoneChoices(dairy.timeZone))}
+      <FormPicker
+        control={control}
+        name="timeZone"
+        label="Time zone"
+        options={zoneChoices(dairy.timeZone)}
+      />
       <FieldRow>
-        {picker(
-          "temperatureUnit",
-          "Temperature",
-          temperatureUnits.map(unitChoice),
-        )}
-        {picker("distanceUnit", "Distance", distanceUnits.map(unitChoice))}
+        <FormPicker
+          control={control}
+          name="temperatureUnit"
+          label="Temperature"
+          options={temperatureUnits.map(unitChoice)}
+        />
+        <FormPicker
+          control={control}
+          name="distanceUnit"
+          label="Distance"
+          options={distanceUnits.map(unitChoice)}
+        />
       </FieldRow>
     </FormSheet>
   );

@@ -4,6 +4,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { IconChip } from "@/components/IconChip";
 import { Txt } from "@/components/Txt";
 import { radius, space } from "@/constants/metrics";
+import { useOfficeLayout } from "@/hooks/useOfficeLayout";
 import { themedStyles } from "@/hooks/useTheme";
 import type { FilePreview } from "./useFilePreview";
 
@@ -12,9 +13,10 @@ export function FileChooser({
   choose,
 }: Pick<FilePreview<unknown>, "file" | "choose">): ReactElement {
   const styles = useStyles();
+  const { compact } = useOfficeLayout();
   return (
     <View style={styles.box}>
-      <IconChip icon="document-text-outline" />
+      {!compact && <IconChip icon="document-text-outline" />}
       <Txt
         variant={file ? "strong" : "body"}
         tone={file ? "ink" : "soft"}
@@ -45,6 +47,6 @@ const useStyles = themedStyles((p) =>
       borderStyle: "dashed",
       borderColor: p.edge,
     },
-    name: { flex: 1 },
+    name: { flex: 1, minWidth: 0 },
   }),
 );

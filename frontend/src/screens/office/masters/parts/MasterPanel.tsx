@@ -1,9 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
-import { ActionButton, type Action } from "@/components/ActionButton";
+import { type Action, ActionButton } from "@/components/ActionButton";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { ErrorState } from "@/components/ErrorState";
-import { LoadingState } from "@/components/LoadingState";
 import { SidePanel } from "@/components/office/SidePanel";
 import { Txt } from "@/components/Txt";
 import { showToast } from "@/stores/toast";
@@ -88,29 +86,6 @@ export function MasterPanel({
         onClose={closeSheet}
       />
     </>
-  );
-}
-
-interface PendingPanelProps {
-  view: ListView;
-  error: Error | null;
-  refetch: () => unknown;
-}
-
-/** Holds the panel's place while its record loads. */
-export function PendingPanel({
-  view,
-  error,
-  refetch,
-}: PendingPanelProps): ReactElement {
-  return (
-    <SidePanel title="Details" onClose={() => view.open(undefined)}>
-      {error ? (
-        <ErrorState body={error.message} onRetry={refetch} />
-      ) : (
-        <LoadingState />
-      )}
-    </SidePanel>
   );
 }
 

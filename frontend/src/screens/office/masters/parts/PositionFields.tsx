@@ -1,8 +1,8 @@
 import { splitPosition } from "@milkshed/domain/coordinates";
 import type { ComponentProps, ReactElement } from "react";
-import { useWatch, type FieldValues } from "react-hook-form";
+import { type FieldValues, useWatch } from "react-hook-form";
 import { FormField } from "@/components/FormField";
-import { FieldRow } from "./FormSheet";
+import { FieldRow } from "@/components/office/FormSheet";
 
 type Bound<Text extends FieldValues, Checked> = Omit<
   ComponentProps<typeof FormField<Text, Checked>>,

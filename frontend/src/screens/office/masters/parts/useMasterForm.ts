@@ -1,7 +1,8 @@
 import type { DefaultValues, FieldValues, Path } from "react-hook-form";
-import type * as z from "zod";
-import { useServerForm, type ServerForm } from "@/forms/useServerForm";
+import { useServerForm } from "@/forms/useServerForm";
+import type { SubmitForm } from "@/hooks/useSubmitForm";
 import { showToast } from "@/stores/toast";
+import type * as z from "zod";
 
 export interface EditorProps<Master> {
   /** Absent for a new one. */
@@ -19,12 +20,12 @@ interface MasterFormOptions<Text, Checked> extends EditorProps<{ id: string }> {
 }
 
 interface MasterForm<Text extends FieldValues, Checked> {
-  form: ServerForm<Text, Checked>["form"];
+  form: SubmitForm<Text, Checked>["form"];
   /** For a FormSheet. */
   sheet: {
     title: string;
     saveLabel: string;
-    state: ServerForm<Text, Checked>;
+    state: SubmitForm<Text, Checked>;
     onClose: () => void;
   };
   /** For a FormField, whose Enter moves to `next` or else saves. */
@@ -33,7 +34,7 @@ interface MasterForm<Text extends FieldValues, Checked> {
     next?: Path<Text>,
   ) => {
     name: Path<Text>;
-    control: ServerForm<Text, Checked>["form"]["control"];
+    control: SubmitForm<Text, Checked>["form"]["control"];
   };
 }
 
@@ -51,7 +52,7 @@ export function useMasterForm<
   onClose,
   onAdded,
 }: MasterFormOptions<Text, Checked>): MasterForm<Text, Checked> {
-  const state: ServerForm<Text, Checked> = useServerForm(
+  const state: SubmitForm<Text, Checked> = useServerForm(
     schema,
     text,
     async (fields) => {

@@ -4,16 +4,16 @@ import type { Plant } from "@milkshed/domain/records/masters";
 import type { ReactElement } from "react";
 import { FactRow } from "@/components/FactRow";
 import { TitleCell } from "@/components/office/cells";
+import { RowList } from "@/components/office/RowList";
 import type { Column } from "@/components/office/tableColumns";
 import { useServerData } from "@/hooks/useServerData";
+import { useWrite } from "@/hooks/useWrite";
 import { ActivePill } from "../parts/ActivePill";
-import { Facts } from "../parts/Facts";
 import { matchingByLabel, plantLabel } from "../parts/labels";
 import type { ListView } from "../parts/listView";
 import { MasterPanel } from "../parts/MasterPanel";
 import { MasterTable } from "../parts/MasterTable";
 import { PrintLabelsButton } from "../parts/PrintLabelsButton";
-import { useSave } from "../parts/useSave";
 import { PlantSheet } from "./PlantSheet";
 
 const columns: Column<Plant>[] = [
@@ -39,7 +39,7 @@ const columns: Column<Plant>[] = [
 ];
 
 export function PlantList({ view }: { view: ListView }): ReactElement {
-  const save = useSave();
+  const write = useWrite("masters");
   const { data, error, refetch } = useServerData(listPlants, {}, ["masters"]);
   const rows = data && matchingByLabel(data.plants, view.filter, plantLabel);
   const plant = data?.plants.find(({ id }) => id === view.openId);
@@ -58,15 +58,15 @@ export function PlantList({ view }: { view: ListView }): ReactElement {
           badge={<ActivePill active={plant.active} />}
           active={plant.active}
           setActive={(active) =>
-            save(updatePlant, { params: { id: plant.id }, body: { active } })
+            write(updatePlant, { params: { id: plant.id }, body: { active } })
           }
           consequence="Haulers will no longer be offered it for a delivery."
           editor={(onClose) => <PlantSheet before={plant} onClose={onClose} />}
         >
-          <Facts>
+          <RowList>
             <FactRow label="Position" value={formatPosition(plant)} />
             <FactRow label="Barcode" value={plant.barcode} />
-          </Facts>
+          </RowList>
           <PrintLabelsButton compact getLabels={() => [plantLabel(plant)]} />
         </MasterPanel>
       )}

@@ -1,12 +1,12 @@
 import { createPlant, updatePlant } from "@milkshed/domain/endpoints/masters";
-import { plantSchema, type Plant } from "@milkshed/domain/records/masters";
+import { type Plant, plantSchema } from "@milkshed/domain/records/masters";
 import type { ReactElement } from "react";
 import { FormField } from "@/components/FormField";
+import { FormSheet } from "@/components/office/FormSheet";
+import { useWrite } from "@/hooks/useWrite";
 import { barcodeField, typedPosition } from "../parts/fields";
-import { FormSheet } from "../parts/FormSheet";
 import { PositionFields } from "../parts/PositionFields";
-import { useMasterForm, type EditorProps } from "../parts/useMasterForm";
-import { useSave } from "../parts/useSave";
+import { type EditorProps, useMasterForm } from "../parts/useMasterForm";
 
 const schema = plantSchema
   .pick({ name: true, barcode: true })
@@ -14,14 +14,14 @@ const schema = plantSchema
 
 export function PlantSheet(props: EditorProps<Plant>): ReactElement {
   const { name = "", barcode = "", lat = "", lng = "" } = props.before ?? {};
-  const save = useSave();
+  const write = useWrite("masters");
   const { form, sheet, field } = useMasterForm({
     ...props,
     noun: "plant",
     schema,
     text: { name, barcode, lat: String(lat), lng: String(lng) },
-    add: (body) => save(createPlant, { body }),
-    change: (id, body) => save(updatePlant, { params: { id }, body }),
+    add: (body) => write(createPlant, { body }),
+    change: (id, body) => write(updatePlant, { params: { id }, body }),
   });
   return (
     <FormSheet {...sheet}>

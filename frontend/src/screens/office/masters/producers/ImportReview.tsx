@@ -9,17 +9,17 @@ import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { TitleCell } from "@/components/office/cells";
 import { DataTable } from "@/components/office/DataTable";
+import { RowList } from "@/components/office/RowList";
 import {
+  type Column,
   HEAD_HEIGHT,
   ROW_HEIGHT,
-  type Column,
 } from "@/components/office/tableColumns";
 import { StatTile } from "@/components/StatTile";
 import { StatusPill } from "@/components/StatusPill";
 import { Txt } from "@/components/Txt";
 import { radius, space } from "@/constants/metrics";
 import { themedStyles } from "@/hooks/useTheme";
-import { Facts } from "../parts/Facts";
 
 const PROBLEMS_SHOWN = 50;
 
@@ -120,12 +120,12 @@ function Problems({ problems }: Pick<ImportPreview, "problems">): ReactElement {
         title={`${plural(problems.length, "line needs", "lines need")} fixing`}
         body="Nothing has been imported. Correct the file and choose it again."
       />
-      <Facts>
+      <RowList>
         {problems.slice(0, PROBLEMS_SHOWN).map(({ line, message }) => (
           <ListRow key={line} title={`Line ${line}`} subtitle={message} />
         ))}
         {hidden > 0 && <ListRow title={`And ${plural(hidden, "more line")}`} />}
-      </Facts>
+      </RowList>
     </>
   );
 }

@@ -8,15 +8,15 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { FactRow } from "@/components/FactRow";
+import { RowList } from "@/components/office/RowList";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
 import { useCall } from "@/hooks/useUser";
+import { useWrite } from "@/hooks/useWrite";
 import { saveCsv } from "@/services/files";
 import { showToast } from "@/stores/toast";
-import { Facts } from "../parts/Facts";
 import { FileChooser } from "../parts/FileChooser";
 import { useFilePreview } from "../parts/useFilePreview";
-import { useSave } from "../parts/useSave";
 import { ImportReview } from "./ImportReview";
 
 export function ImportSheet({
@@ -25,7 +25,7 @@ export function ImportSheet({
   onClose: () => void;
 }): ReactElement {
   const call = useCall();
-  const save = useSave();
+  const write = useWrite("masters");
   const upload = useFilePreview((body) => call(previewImport, { body }));
   const { preview } = upload;
   const ready =
@@ -35,7 +35,7 @@ export function ImportSheet({
 
   const apply = (): Promise<void> =>
     upload.confirm(async ({ fingerprint }, { bytes }) => {
-      const { added, changed } = await save(importProducers, {
+      const { added, changed } = await write(importProducers, {
         query: { fingerprint },
         body: bytes,
       });
@@ -78,7 +78,7 @@ function Instructions(): ReactElement {
         number and tanks by barcode. A blank cell changes nothing, and nothing
         is ever removed.
       </Txt>
-      <Facts>
+      <RowList>
         <FactRow
           label="Producer number"
           value="On every line. Format it as text to keep its zeros"
@@ -92,7 +92,7 @@ function Instructions(): ReactElement {
           label="Tank name, Stick unit, Capacity lbs"
           value="Optional. A stick is in inches, mm or number"
         />
-      </Facts>
+      </RowList>
       <ActionButton
         label="Download the template"
         icon="download-outline"

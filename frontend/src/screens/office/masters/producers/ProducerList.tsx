@@ -1,15 +1,15 @@
 import { formatPosition } from "@milkshed/domain/coordinates";
 import {
+  type Farm,
   getProducer,
   listProducers,
-  type Farm,
 } from "@milkshed/domain/endpoints/masters";
 import type { ReactElement } from "react";
 import { TitleCell } from "@/components/office/cells";
+import { PendingPanel } from "@/components/office/PendingPanel";
 import type { Column } from "@/components/office/tableColumns";
 import { usePagedServerData, useServerData } from "@/hooks/useServerData";
 import type { ListView } from "../parts/listView";
-import { PendingPanel } from "../parts/MasterPanel";
 import { MasterTable } from "../parts/MasterTable";
 import { FarmPill, ProducerPanel } from "./ProducerPanel";
 
@@ -60,7 +60,14 @@ export function ProducerList({ view }: { view: ListView }): ReactElement {
     <>
       <MasterTable view={view} columns={columns} {...list} />
       {farm && <ProducerPanel key={farm.id} view={view} farm={farm} />}
-      {openId && !farm ? <PendingPanel {...{ view, error, refetch }} /> : null}
+      {openId && !farm ? (
+        <PendingPanel
+          title="Producer"
+          error={error}
+          refetch={refetch}
+          onClose={() => view.open(undefined)}
+        />
+      ) : null}
     </>
   );
 }

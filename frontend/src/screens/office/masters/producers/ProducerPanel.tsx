@@ -1,19 +1,19 @@
 import { formatPosition } from "@milkshed/domain/coordinates";
-import { updateProducer, type Farm } from "@milkshed/domain/endpoints/masters";
-import { useState, type ReactElement } from "react";
+import { type Farm, updateProducer } from "@milkshed/domain/endpoints/masters";
+import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { Caption } from "@/components/Caption";
 import { FactRow } from "@/components/FactRow";
 import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
+import { RowList } from "@/components/office/RowList";
 import { useOpenPage } from "@/hooks/usePageParams";
+import { useWrite } from "@/hooks/useWrite";
 import { masterTabs } from "../masterTabs";
 import { ActivePill } from "../parts/ActivePill";
-import { Facts } from "../parts/Facts";
 import type { ListView } from "../parts/listView";
 import { MasterPanel } from "../parts/MasterPanel";
-import { useSave } from "../parts/useSave";
 import { TankPill } from "../tanks/TankPanel";
 import { TankSheet } from "../tanks/TankSheet";
 import { ProducerSheet } from "./ProducerSheet";
@@ -34,7 +34,7 @@ export function ProducerPanel({
   view: ListView;
   farm: Farm;
 }): ReactElement {
-  const save = useSave();
+  const write = useWrite("masters");
   const openPage = useOpenPage();
   const [addingTank, setAddingTank] = useState(false);
   const openTank = (id: string): void =>
@@ -47,15 +47,15 @@ export function ProducerPanel({
       badge={<FarmPill farm={farm} />}
       active={farm.active}
       setActive={(active) =>
-        save(updateProducer, { params: { id: farm.id }, body: { active } })
+        write(updateProducer, { params: { id: farm.id }, body: { active } })
       }
       consequence="It can no longer be found for a route or a pickup. Routes that already have it keep it until you take it off."
       editor={(onClose) => <ProducerSheet before={farm} onClose={onClose} />}
     >
-      <Facts>
+      <RowList>
         <FactRow label="Producer number" value={farm.producerNo} />
         <FactRow label="Position" value={formatPosition(farm)} />
-      </Facts>
+      </RowList>
       <Caption>Tanks</Caption>
       {farm.tanks.length === 0 ? (
         <Notice
@@ -64,7 +64,7 @@ export function ProducerPanel({
           body="A hauler needs one to write a ticket here."
         />
       ) : (
-        <Facts>
+        <RowList>
           {farm.tanks.map((tank) => (
             <ListRow
               key={tank.id}
@@ -79,7 +79,7 @@ export function ProducerPanel({
               onPress={() => openTank(tank.id)}
             />
           ))}
-        </Facts>
+        </RowList>
       )}
       <ActionButton
         label="Add tank"

@@ -3,16 +3,16 @@ import {
   updateProducer,
 } from "@milkshed/domain/endpoints/masters";
 import {
-  producerSchema,
   type Producer,
+  producerSchema,
 } from "@milkshed/domain/records/masters";
 import type { ReactElement } from "react";
 import { FormField } from "@/components/FormField";
+import { FormSheet } from "@/components/office/FormSheet";
+import { useWrite } from "@/hooks/useWrite";
 import { typedPosition } from "../parts/fields";
-import { FormSheet } from "../parts/FormSheet";
 import { PositionFields } from "../parts/PositionFields";
-import { useMasterForm, type EditorProps } from "../parts/useMasterForm";
-import { useSave } from "../parts/useSave";
+import { type EditorProps, useMasterForm } from "../parts/useMasterForm";
 
 const schema = producerSchema
   .pick({ name: true, producerNo: true })
@@ -20,14 +20,14 @@ const schema = producerSchema
 
 export function ProducerSheet(props: EditorProps<Producer>): ReactElement {
   const { name = "", producerNo = "", lat = "", lng = "" } = props.before ?? {};
-  const save = useSave();
+  const write = useWrite("masters");
   const { form, sheet, field } = useMasterForm({
     ...props,
     noun: "producer",
     schema,
     text: { name, producerNo, lat: String(lat), lng: String(lng) },
-    add: (body) => save(createProducer, { body }),
-    change: (id, body) => save(updateProducer, { params: { id }, body }),
+    add: (body) => write(createProducer, { body }),
+    change: (id, body) => write(updateProducer, { params: { id }, body }),
   });
   return (
     <FormSheet {...sheet}>

@@ -1,22 +1,22 @@
 import { sameChart } from "@milkshed/domain/chart-checks";
 import { previewChart } from "@milkshed/domain/endpoints/master-files";
 import {
-  updateTank,
   type TankDetail,
+  updateTank,
 } from "@milkshed/domain/endpoints/masters";
 import type { ChartRow } from "@milkshed/domain/records/masters";
 import { stickUnitLabels } from "@milkshed/domain/tanks";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { CheckBox } from "@/components/CheckBox";
 import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
 import { useCall } from "@/hooks/useUser";
+import { useWrite } from "@/hooks/useWrite";
 import { showToast } from "@/stores/toast";
 import { FileChooser } from "../parts/FileChooser";
 import { useFilePreview } from "../parts/useFilePreview";
-import { useSave } from "../parts/useSave";
 import { ChartComparison } from "./ChartComparison";
 
 interface ChartUploadSheetProps {
@@ -31,7 +31,7 @@ export function ChartUploadSheet({
   onClose,
 }: ChartUploadSheetProps): ReactElement {
   const call = useCall();
-  const save = useSave();
+  const write = useWrite("masters");
   const upload = useFilePreview((body) => call(previewChart, { body }));
   const { preview } = upload;
   const [version] = useState((tank.charts[0]?.version ?? 0) + 1);
@@ -44,7 +44,7 @@ export function ChartUploadSheet({
 
   const apply = (): Promise<void> =>
     upload.confirm(async ({ chart }) => {
-      await save(updateTank, {
+      await write(updateTank, {
         params: { id: tank.id },
         body: { chart, stickUnit },
       });

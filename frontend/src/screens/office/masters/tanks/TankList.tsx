@@ -1,17 +1,17 @@
 import {
+  type FarmTank,
   getTank,
   listTanks,
-  type FarmTank,
 } from "@milkshed/domain/endpoints/masters";
 import { formatLbs } from "@milkshed/domain/format";
 import { stickUnitLabels } from "@milkshed/domain/tanks";
 import type { ReactElement } from "react";
 import { NumberCell, TitleCell } from "@/components/office/cells";
+import { PendingPanel } from "@/components/office/PendingPanel";
 import type { Column } from "@/components/office/tableColumns";
 import { usePagedServerData, useServerData } from "@/hooks/useServerData";
 import { tankLabel } from "../parts/labels";
 import type { ListView } from "../parts/listView";
-import { PendingPanel } from "../parts/MasterPanel";
 import { MasterTable } from "../parts/MasterTable";
 import { TankPanel, TankPill } from "./TankPanel";
 
@@ -72,7 +72,14 @@ export function TankList({ view }: { view: ListView }): ReactElement {
         labelOf={tankLabel}
       />
       {tank && <TankPanel key={tank.id} view={view} tank={tank} />}
-      {openId && !tank ? <PendingPanel {...{ view, error, refetch }} /> : null}
+      {openId && !tank ? (
+        <PendingPanel
+          title="Tank"
+          error={error}
+          refetch={refetch}
+          onClose={() => view.open(undefined)}
+        />
+      ) : null}
     </>
   );
 }

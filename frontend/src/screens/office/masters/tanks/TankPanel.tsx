@@ -1,22 +1,22 @@
 import {
-  updateTank,
   type FarmTank,
   type TankDetail,
+  updateTank,
 } from "@milkshed/domain/endpoints/masters";
 import { getChart } from "@milkshed/domain/endpoints/sync";
 import { formatLbs } from "@milkshed/domain/format";
 import { stickUnitLabels } from "@milkshed/domain/tanks";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { FactRow } from "@/components/FactRow";
 import { Notice } from "@/components/Notice";
+import { RowList } from "@/components/office/RowList";
 import { useServerData } from "@/hooks/useServerData";
+import { useWrite } from "@/hooks/useWrite";
 import { ActivePill } from "../parts/ActivePill";
-import { Facts } from "../parts/Facts";
 import { tankLabel } from "../parts/labels";
 import type { ListView } from "../parts/listView";
 import { MasterPanel } from "../parts/MasterPanel";
 import { PrintLabelsButton } from "../parts/PrintLabelsButton";
-import { useSave } from "../parts/useSave";
 import { ChartPlot } from "./ChartPlot";
 import { ChartUploadSheet } from "./ChartUploadSheet";
 import { ChartVersions } from "./ChartVersions";
@@ -40,7 +40,7 @@ export function TankPanel({
   tank: TankDetail;
 }): ReactElement {
   const { id, chartId, producer, maxLbs } = tank;
-  const save = useSave();
+  const write = useWrite("masters");
   const [uploading, setUploading] = useState(false);
   const {
     data: chart,
@@ -56,7 +56,7 @@ export function TankPanel({
       badge={<TankPill tank={tank} />}
       active={tank.active}
       setActive={(active) =>
-        save(updateTank, { params: { id }, body: { active } })
+        write(updateTank, { params: { id }, body: { active } })
       }
       consequence="Haulers will no longer be offered it at the farm."
       mainAction={{ label: "Upload chart", onPress: () => setUploading(true) }}
@@ -82,7 +82,7 @@ export function TankPanel({
       ) : (
         <ChartPlot rows={chart?.rows ?? []} stickUnit={tank.stickUnit} />
       )}
-      <Facts>
+      <RowList>
         {chart && (
           <FactRow
             label="Readings"
@@ -97,7 +97,7 @@ export function TankPanel({
         )}
         <FactRow label="Stick" value={stickUnitLabels[tank.stickUnit]} />
         <FactRow label="Barcode" value={tank.barcode} />
-      </Facts>
+      </RowList>
       <PrintLabelsButton compact getLabels={() => [tankLabel(tank)]} />
       {tank.charts.length > 0 && <ChartVersions tank={tank} />}
       {uploading && (

@@ -1,22 +1,21 @@
 import {
   createTank,
-  updateTank,
   type Farm,
   type TankDetail,
+  updateTank,
 } from "@milkshed/domain/endpoints/masters";
-import { tankSchema, type Producer } from "@milkshed/domain/records/masters";
+import { type Producer, tankSchema } from "@milkshed/domain/records/masters";
 import { nextTankName, stickUnitLabels } from "@milkshed/domain/tanks";
 import { stickUnits } from "@milkshed/domain/units";
-import { useState, type ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { type ReactElement, useState } from "react";
 import { FormField } from "@/components/FormField";
+import { FormPicker } from "@/components/FormPicker";
+import { FieldRow, FormSheet } from "@/components/office/FormSheet";
 import { ProducerPicker } from "@/components/office/ProducerPicker";
-import { PickerField } from "@/components/PickerField";
 import { Sheet } from "@/components/Sheet";
+import { useWrite } from "@/hooks/useWrite";
 import { barcodeField, orBlank, typedWeight } from "../parts/fields";
-import { FieldRow, FormSheet } from "../parts/FormSheet";
-import { useMasterForm, type EditorProps } from "../parts/useMasterForm";
-import { useSave } from "../parts/useSave";
+import { type EditorProps, useMasterForm } from "../parts/useMasterForm";
 
 const schema = tankSchema
   .pick({ name: true, barcode: true, stickUnit: true })
@@ -39,7 +38,7 @@ export function TankSheet({ farm, ...props }: TankSheetProps): ReactElement {
     maxLbs,
     maxLbsByHand,
   } = props.before ?? {};
-  const save = useSave();
+  const write = useWrite("masters");
   const { form, sheet, field } = useMasterForm({
     ...props,
     noun: "tank",
@@ -51,24 +50,20 @@ export function TankSheet({ farm, ...props }: TankSheetProps): ReactElement {
       maxLbs: maxLbsByHand ? String(maxLbs) : "",
     },
     add: (fields) =>
-      save(createTank, { body: { ...fields, producerId: farm.id } }),
-    change: (id, body) => save(updateTank, { params: { id }, body }),
+      write(createTank, { body: { ...fields, producerId: farm.id } }),
+    change: (id, body) => write(updateTank, { params: { id }, body }),
   });
-  const { value, onChange } = useController({
-    control: form.control,
-    name: "stickUnit",
-  }).field;
 
   return (
     <FormSheet {...sheet} subtitle={`${farm.name} · ${farm.producerNo}`}>
       <FormField {...field("barcode", "name")} {...barcodeField} autoFocus />
       <FieldRow>
         <FormField {...field("name", "maxLbs")} label="Name" />
-        <PickerField
+        <FormPicker
+          control={form.control}
+          name="stickUnit"
           label="Stick"
           options={sticks}
-          value={value}
-          onChange={onChange}
         />
       </FieldRow>
       <FormField

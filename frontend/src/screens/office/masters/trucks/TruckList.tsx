@@ -4,16 +4,16 @@ import type { Truck } from "@milkshed/domain/records/masters";
 import type { ReactElement } from "react";
 import { FactRow } from "@/components/FactRow";
 import { NumberCell, TitleCell } from "@/components/office/cells";
+import { RowList } from "@/components/office/RowList";
 import type { Column } from "@/components/office/tableColumns";
 import { useServerData } from "@/hooks/useServerData";
+import { useWrite } from "@/hooks/useWrite";
 import { ActivePill } from "../parts/ActivePill";
-import { Facts } from "../parts/Facts";
 import { matchingByLabel, truckLabel } from "../parts/labels";
 import type { ListView } from "../parts/listView";
 import { MasterPanel } from "../parts/MasterPanel";
 import { MasterTable } from "../parts/MasterTable";
 import { PrintLabelsButton } from "../parts/PrintLabelsButton";
-import { useSave } from "../parts/useSave";
 import { TruckSheet } from "./TruckSheet";
 
 const columns: Column<Truck>[] = [
@@ -45,7 +45,7 @@ const columns: Column<Truck>[] = [
 ];
 
 export function TruckList({ view }: { view: ListView }): ReactElement {
-  const save = useSave();
+  const write = useWrite("masters");
   const { data, error, refetch } = useServerData(listTrucks, {}, ["masters"]);
   const rows = data && matchingByLabel(data.trucks, view.filter, truckLabel);
   const truck = data?.trucks.find(({ id }) => id === view.openId);
@@ -64,15 +64,15 @@ export function TruckList({ view }: { view: ListView }): ReactElement {
           badge={<ActivePill active={truck.active} />}
           active={truck.active}
           setActive={(active) =>
-            save(updateTruck, { params: { id: truck.id }, body: { active } })
+            write(updateTruck, { params: { id: truck.id }, body: { active } })
           }
           consequence="Haulers will no longer be offered it for a new shift."
           editor={(onClose) => <TruckSheet before={truck} onClose={onClose} />}
         >
-          <Facts>
+          <RowList>
             <FactRow label="Capacity" value={formatLbs(truck.capacityLbs)} />
             <FactRow label="Barcode" value={truck.barcode} />
-          </Facts>
+          </RowList>
           <PrintLabelsButton compact getLabels={() => [truckLabel(truck)]} />
         </MasterPanel>
       )}

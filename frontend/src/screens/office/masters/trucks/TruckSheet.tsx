@@ -1,11 +1,11 @@
 import { createTruck, updateTruck } from "@milkshed/domain/endpoints/masters";
-import { truckSchema, type Truck } from "@milkshed/domain/records/masters";
+import { type Truck, truckSchema } from "@milkshed/domain/records/masters";
 import type { ReactElement } from "react";
 import { FormField } from "@/components/FormField";
+import { FieldRow, FormSheet } from "@/components/office/FormSheet";
+import { useWrite } from "@/hooks/useWrite";
 import { barcodeField, typedWeight } from "../parts/fields";
-import { FieldRow, FormSheet } from "../parts/FormSheet";
-import { useMasterForm, type EditorProps } from "../parts/useMasterForm";
-import { useSave } from "../parts/useSave";
+import { type EditorProps, useMasterForm } from "../parts/useMasterForm";
 
 const schema = truckSchema
   .pick({ code: true, barcode: true })
@@ -13,14 +13,14 @@ const schema = truckSchema
 
 export function TruckSheet(props: EditorProps<Truck>): ReactElement {
   const { code = "", barcode = "", capacityLbs = "" } = props.before ?? {};
-  const save = useSave();
+  const write = useWrite("masters");
   const { sheet, field } = useMasterForm({
     ...props,
     noun: "truck",
     schema,
     text: { code, barcode, capacityLbs: String(capacityLbs) },
-    add: (body) => save(createTruck, { body }),
-    change: (id, body) => save(updateTruck, { params: { id }, body }),
+    add: (body) => write(createTruck, { body }),
+    change: (id, body) => write(updateTruck, { params: { id }, body }),
   });
   return (
     <FormSheet {...sheet}>

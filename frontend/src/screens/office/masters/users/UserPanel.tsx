@@ -1,23 +1,23 @@
 import {
   editUser,
   inviteUser,
-  signOutUser,
   type ListedUser,
+  signOutUser,
 } from "@milkshed/domain/endpoints/users";
 import { plural } from "@milkshed/domain/format";
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { FactRow } from "@/components/FactRow";
 import { Notice } from "@/components/Notice";
+import { RowList } from "@/components/office/RowList";
 import { useUser } from "@/hooks/useUser";
+import { useWrite } from "@/hooks/useWrite";
 import { showToast } from "@/stores/toast";
 import { roleLabels } from "../../roleLabels";
 import { ActivePill } from "../parts/ActivePill";
-import { Facts } from "../parts/Facts";
 import type { ListView } from "../parts/listView";
 import { MasterPanel } from "../parts/MasterPanel";
-import { useSave } from "../parts/useSave";
 import { UserSheet } from "./UserSheet";
 
 export function UserPill({ user }: { user: ListedUser }): ReactElement {
@@ -33,18 +33,18 @@ export function UserPanel({
   view: ListView;
   user: ListedUser;
 }): ReactElement {
-  const save = useSave();
+  const write = useWrite("masters");
   const who = useUser().id === user.id ? "You" : "They";
   const [signingOut, setSigningOut] = useState(false);
   const params = { id: user.id };
 
   async function invite(): Promise<void> {
-    await save(inviteUser, { params });
+    await write(inviteUser, { params });
     showToast({ title: "Email sent", body: user.email });
   }
 
   async function signOut(): Promise<void> {
-    await save(signOutUser, { params });
+    await write(signOutUser, { params });
     setSigningOut(false);
     showToast({ title: `${user.name} is signed out everywhere` });
   }
@@ -56,7 +56,7 @@ export function UserPanel({
       subtitle={roleLabels[user.role]}
       badge={<UserPill user={user} />}
       active={user.active}
-      setActive={(active) => save(editUser, { params, body: { active } })}
+      setActive={(active) => write(editUser, { params, body: { active } })}
       consequence={`${who} will be signed out at once, and unable to sign in.`}
       editor={(onClose) => <UserSheet before={user} onClose={onClose} />}
     >
@@ -67,7 +67,7 @@ export function UserPanel({
           title="They haven’t chosen a password yet"
         />
       )}
-      <Facts>
+      <RowList>
         <FactRow label="Email" value={user.email} />
         {user.role === "hauler" && (
           <FactRow label="Licence number" value={user.licenceNo || "None"} />
@@ -78,7 +78,7 @@ export function UserPanel({
             user.devices > 0 ? plural(user.devices, "device") : "No device"
           }
         />
-      </Facts>
+      </RowList>
       {view.mayEdit && user.active && (
         <ActionButton
           label={

@@ -7,16 +7,16 @@ import {
   editUser,
   userFieldsSchema,
 } from "@milkshed/domain/endpoints/users";
-import { roles, type Role, type User } from "@milkshed/domain/records/user";
+import { type Role, roles, type User } from "@milkshed/domain/records/user";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { FormField } from "@/components/FormField";
+import { FormSheet } from "@/components/office/FormSheet";
 import { PickerField } from "@/components/PickerField";
+import { useWrite } from "@/hooks/useWrite";
 import { roleLabels } from "../../roleLabels";
 import { orBlank } from "../parts/fields";
-import { FormSheet } from "../parts/FormSheet";
-import { useMasterForm, type EditorProps } from "../parts/useMasterForm";
-import { useSave } from "../parts/useSave";
+import { type EditorProps, useMasterForm } from "../parts/useMasterForm";
 
 const schema = userFieldsSchema
   .omit({ active: true })
@@ -32,14 +32,14 @@ const roleHints: Record<Role, string> = {
 export function UserSheet(props: EditorProps<User>): ReactElement {
   const { before } = props;
   const { name = "", email = "", role = "hauler", licenceNo } = before ?? {};
-  const save = useSave();
+  const write = useWrite("masters");
   const { form, sheet, field } = useMasterForm({
     ...props,
     noun: "user",
     schema,
     text: { name, email, role, licenceNo: licenceNo ?? "", password: "" },
     async add({ password, ...fields }) {
-      const { id, invitation } = await save(addUser, {
+      const { id, invitation } = await write(addUser, {
         body: { ...fields, password: password ?? undefined },
       });
       return {
@@ -50,7 +50,7 @@ export function UserSheet(props: EditorProps<User>): ReactElement {
             : undefined,
       };
     },
-    change: (id, body) => save(editUser, { params: { id }, body }),
+    change: (id, body) => write(editUser, { params: { id }, body }),
   });
   const { value: chosenRole, onChange } = useController({
     control: form.control,

@@ -1,4 +1,3 @@
-import type { Farm } from "@milkshed/domain/endpoints/masters";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { CheckBox } from "@/components/CheckBox";
@@ -7,7 +6,7 @@ import { ListRow } from "@/components/ListRow";
 import { Notice } from "@/components/Notice";
 import { ProducerPicker } from "@/components/office/ProducerPicker";
 import { PickerField } from "@/components/PickerField";
-import type { TankChoice } from "./useTankChoice";
+import { getOnlyTank, type TankChoice } from "./useTankChoice";
 
 export function FarmFields({
   choice,
@@ -16,14 +15,12 @@ export function FarmFields({
 }): ReactElement | null {
   const { farm, tank, choose } = choice;
 
-  function pickFarm(picked: Farm): void {
-    const [first = null, second] = picked.tanks.filter(({ active }) => active);
-    choose({ farm: picked, tank: second ? null : first });
-  }
-
   if (!farm)
     return choice.loading || choice.error ? null : (
-      <ProducerPicker autoFocus onPick={pickFarm} />
+      <ProducerPicker
+        autoFocus
+        onPick={(picked) => choose({ farm: picked, tank: getOnlyTank(picked) })}
+      />
     );
 
   const tanks = farm.tanks.filter(

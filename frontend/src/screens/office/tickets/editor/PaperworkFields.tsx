@@ -1,10 +1,9 @@
 import { MAX_NOTE_LENGTH } from "@milkshed/domain/values";
 import type { ReactElement } from "react";
-import { type Control, Controller } from "react-hook-form";
+import type { Control } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { DateField } from "@/components/DateField";
 import { FormField } from "@/components/FormField";
-import { TimeField } from "@/components/TimeField";
+import { FormDatePicker, FormTimePicker } from "@/components/FormPicker";
 import { space } from "@/constants/metrics";
 import type { Paperwork, PaperworkText } from "./paperwork";
 
@@ -22,32 +21,18 @@ export function PaperworkFields({
   return (
     <>
       <View style={styles.row}>
-        <Controller
+        <FormDatePicker
           control={control}
           name="day"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Pickup date"
-              max={today}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-              style={styles.half}
-            />
-          )}
+          label="Pickup date"
+          max={today}
+          style={styles.half}
         />
-        <Controller
+        <FormTimePicker
           control={control}
           name="clock"
-          render={({ field, fieldState }) => (
-            <TimeField
-              label="Pickup time"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-              style={styles.half}
-            />
-          )}
+          label="Pickup time"
+          style={styles.half}
         />
       </View>
       <FormField

@@ -5,18 +5,18 @@ import type { Ticket, TicketEntry } from "@milkshed/domain/records/ticket";
 export type TicketTask = { roomLbs?: number } & (
   | { kind: "edit"; ticket: Omit<Ticket, "syncState"> }
   | { kind: "held"; item: HeldItem }
-  | { kind: "paper"; loadId: string; day?: string }
+  | { kind: "paper"; loadId: string; day?: string; producerId?: string }
 );
 
 /** The version of a ticket that a correction starts from. */
-export interface Base {
+export interface TicketVersion {
   ticketId: string;
   version: string;
   entry: TicketEntry | null;
 }
 
-export function baseOf(task: TicketTask): Base | null {
-  if (task.kind === "paper") return null;
+export function getTicketVersion(task: TicketTask): TicketVersion | undefined {
+  if (task.kind === "paper") return undefined;
   return task.kind === "edit"
     ? {
         ticketId: task.ticket.id,

@@ -22,20 +22,38 @@ export interface TankChoice extends Chosen {
   choose: (chosen: Chosen) => void;
 }
 
-/** The ticket's farm, tank and chart: its own until the office chooses others. */
-export function useTankChoice(entry: TicketEntry | null): TankChoice {
+type InitialChoice = Partial<
+  Pick<TicketEntry, "producerId" | "tankId" | "chartId">
+>;
+
+/** Returns the active tank of `farm` if it has exactly one. */
+export function getOnlyTank(farm: Farm): Tank | null {
+  const [first = null, second] = farm.tanks.filter(({ active }) => active);
+  return second ? null : first;
+}
+
+function findInitialTank(farm: Farm, tankId: string | undefined): Tank | null {
+  if (!tankId) return getOnlyTank(farm);
+  return farm.tanks.find(({ id }) => id === tankId) ?? null;
+}
+
+/** The ticket's farm, tank and chart: those in `initial` until the office chooses others. */
+export function useTankChoice(initial: InitialChoice | null): TankChoice {
   const [chosen, choose] = useState<Chosen | null>(null);
   const own = useServerData(
     getProducer,
-    entry && !chosen ? { params: { id: entry.producerId } } : null,
+    initial?.producerId && !chosen
+      ? { params: { id: initial.producerId } }
+      : null,
     ["masters"],
   );
   const { farm, tank, currentChart }: Chosen = chosen ?? {
     farm: own.data ?? null,
-    tank: own.data?.tanks.find(({ id }) => id === entry?.tankId) ?? null,
+    tank: own.data ? findInitialTank(own.data, initial?.tankId) : null,
   };
 
-  const ownChartId = tank?.id === entry?.tankId ? entry?.chartId : undefined;
+  const ownChartId =
+    tank?.id === initial?.tankId ? initial?.chartId : undefined;
   const chartId = (!currentChart && ownChartId) || tank?.chartId;
   const chart = useServerData(
     getChart,

@@ -6,8 +6,8 @@ import {
 } from "@milkshed/domain/format";
 import { formatMoment } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
+import { FactList } from "@/components/office/FactList";
 import { useDairy } from "@/hooks/useDairy";
-import { FactList } from "../FactList";
 
 /** What the hauler sent. */
 export function HeldFacts({ item }: { item: HeldItem }): ReactElement {

@@ -5,10 +5,10 @@ import {
 } from "@milkshed/domain/endpoints/held";
 import type { ReactElement } from "react";
 import { ReasonSheet } from "@/components/ReasonSheet";
+import { useWrite } from "@/hooks/useWrite";
 import { showToast } from "@/stores/toast";
+import { DeliveryEditor } from "../../loads/DeliveryEditor";
 import { TicketEditor } from "../TicketEditor";
-import { useReviewCall } from "../useDecisions";
-import { FixDeliverySheet } from "./FixDeliverySheet";
 import { remedyFor, titleOf } from "./heldItems";
 
 export type Settling = "fix" | "release" | "dismiss";
@@ -24,7 +24,7 @@ export function HeldSheets({
   item,
   onClose,
 }: HeldSheetsProps): ReactElement {
-  const call = useReviewCall();
+  const write = useWrite("tickets", "held", "loads");
   const params = { id: item.id };
   const sheet = { visible: true, subtitle: titleOf(item), onClose };
   const withoutSample = remedyFor(item).release === "without_sample";
@@ -37,7 +37,18 @@ export function HeldSheets({
   switch (settling) {
     case "fix":
       return item.delivery ? (
-        <FixDeliverySheet item={item} sent={item.delivery} onClose={onClose} />
+        <DeliveryEditor
+          task={{
+            kind: "held",
+            message: item.message,
+            delivery: {
+              ...item.delivery,
+              id: item.subjectId,
+              version: item.id,
+            },
+          }}
+          onClose={onClose}
+        />
       ) : (
         <TicketEditor task={{ kind: "held", item }} onClose={onClose} />
       );
@@ -55,7 +66,7 @@ export function HeldSheets({
           }
           confirmLabel="Release"
           onSubmit={async (reason) => {
-            await call(releaseHeld, {
+            await write(releaseHeld, {
               params,
               body: { reason, withoutSample },
             });
@@ -76,7 +87,7 @@ export function HeldSheets({
           }
           confirmLabel="Dismiss"
           onSubmit={async (reason) => {
-            await call(dismissHeld, { params, body: { reason } });
+            await write(dismissHeld, { params, body: { reason } });
             settled("Dismissed");
           }}
         />

@@ -9,8 +9,8 @@ import { ticketNumber } from "@milkshed/domain/ticket-number";
 import { dayOf, formatDay, formatTime } from "@milkshed/domain/time";
 import type { DistanceUnit } from "@milkshed/domain/units";
 import type { ReactElement } from "react";
+import { FactList } from "@/components/office/FactList";
 import { useDairy } from "@/hooks/useDairy";
-import { FactList } from "../FactList";
 
 function describePosition(metres: number | null, unit: DistanceUnit): string {
   if (metres === null) return "Not recorded";

@@ -1,7 +1,6 @@
-import { Fragment, type ReactElement } from "react";
-import { View } from "react-native";
+import type { ReactElement } from "react";
 import { FactRow } from "@/components/FactRow";
-import { Divider } from "@/components/Panel";
+import { RowList } from "./RowList";
 
 interface FactListProps {
   /** Values by their labels. A fact with no value is left out. */
@@ -10,15 +9,12 @@ interface FactListProps {
 
 export function FactList({ facts }: FactListProps): ReactElement {
   return (
-    <View>
+    <RowList>
       {Object.entries(facts)
         .filter(([, value]) => value)
-        .map(([label, value], index) => (
-          <Fragment key={label}>
-            {index > 0 && <Divider />}
-            <FactRow label={label} value={value} />
-          </Fragment>
+        .map(([label, value]) => (
+          <FactRow key={label} label={label} value={value} />
         ))}
-    </View>
+    </RowList>
   );
 }

@@ -5,7 +5,13 @@ import { Txt } from "@/components/Txt";
 import { radius, space } from "@/constants/metrics";
 import { useDairy } from "@/hooks/useDairy";
 import { themedStyles } from "@/hooks/useTheme";
-import type { HistoryEntry } from "./historyWords";
+
+export interface HistoryEntry {
+  title: string;
+  at: string;
+  reason?: string | null;
+  details: string[];
+}
 
 /** A record's history as a time line, oldest first. */
 export function HistoryList({

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Panel } from "@/components/Panel";
 
 /** Rows with lines between them, flush with the panel or sheet that they are in. */
-export function Facts({ children }: PropsWithChildren): ReactElement {
+export function RowList({ children }: PropsWithChildren): ReactElement {
   return (
     <Panel divided style={styles.flush}>
       {children}

@@ -4,18 +4,20 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { useFormState, type FieldValues } from "react-hook-form";
+import { type FieldValues, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Sheet } from "@/components/Sheet";
 import { space } from "@/constants/metrics";
-import type { ServerForm } from "@/forms/useServerForm";
+import type { SubmitForm } from "@/hooks/useSubmitForm";
 
 interface FormSheetProps<Text extends FieldValues, Checked> {
   title: string;
   subtitle?: string;
   saveLabel: string;
-  state: ServerForm<Text, Checked>;
+  state: SubmitForm<Text, Checked>;
+  /** Replaces the save button until the user has resolved it. */
+  conflictNotice?: ReactElement;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ interface FormSheetProps<Text extends FieldValues, Checked> {
 export function FormSheet<Text extends FieldValues, Checked>({
   saveLabel,
   state,
+  conflictNotice,
   ...sheet
 }: FormSheetProps<Text, Checked>): ReactElement {
   const { isDirty } = useFormState({ control: state.form.control });
@@ -34,11 +37,13 @@ export function FormSheet<Text extends FieldValues, Checked>({
       error={state.failure}
       cancelLabel="Cancel"
       footer={
-        <ActionButton
-          label={saveLabel}
-          busy={state.busy}
-          onPress={state.submit}
-        />
+        conflictNotice ?? (
+          <ActionButton
+            label={saveLabel}
+            busy={state.busy}
+            onPress={state.submit}
+          />
+        )
       }
     />
   );
