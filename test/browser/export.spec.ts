@@ -1,18 +1,10 @@
-import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { payrollDesk, readCsv } from "../support/payroll";
 import { expect, expectAccessible, test } from "./fixtures";
+import { downloadFile } from "./masters-steps";
 
 const click = (page: Page, name: string) =>
   page.getByRole("button", { name, exact: true }).click();
-
-async function downloadBy(page: Page, button: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    click(page, button),
-  ]);
-  return readFile(await download.path());
-}
 
 test("three tickets that a dispatcher approved are exported as three rows, and become exported", async ({
   dairy,
@@ -36,14 +28,14 @@ test("three tickets that a dispatcher approved are exported as three rows, and b
     /3 tickets ready.*6,000.*1 ticket still to review/,
   );
   await click(page, "Run export");
-  const file = await downloadBy(page, "Export and download");
+  const file = await downloadFile(page, "Export and download");
   expect(readCsv(file).map(({ lbs }) => lbs)).toEqual(["1000", "2000", "3000"]);
   await expect(
     page.getByRole("complementary", { name: "Batch 1" }),
   ).toContainText("6,000 lbs");
-  expect(readCsv(await downloadBy(page, "Download deliveries"))).toMatchObject([
-    { lbs: "9980" },
-  ]);
+  expect(
+    readCsv(await downloadFile(page, "Download deliveries")),
+  ).toMatchObject([{ lbs: "9980" }]);
   await expectAccessible(page);
 
   await expect(desk.getByRole("row", { name: /Farm/ })).toHaveCount(3);
@@ -52,7 +44,7 @@ test("three tickets that a dispatcher approved are exported as three rows, and b
     desk.getByText("An administrator runs the export"),
   ).toBeVisible();
   await desk.getByRole("row", { name: /Batch 1/ }).click();
-  expect(await downloadBy(desk, "Download tickets")).toEqual(file);
+  expect(await downloadFile(desk, "Download tickets")).toEqual(file);
 });
 
 test("a lost reply and a cut-off download lose nothing", async ({
@@ -79,7 +71,7 @@ test("a lost reply and a cut-off download lose nothing", async ({
   await click(page, "Export and download");
 
   await expect(page.getByText("The download did not finish")).toBeVisible();
-  expect(readCsv(await downloadBy(page, "Try again"))).toMatchObject([
+  expect(readCsv(await downloadFile(page, "Try again"))).toMatchObject([
     { lbs: "1000" },
   ]);
   expect(lost).toBe(true);

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
 import { button } from "./hauler-steps";
 
@@ -15,7 +16,7 @@ export async function openMasters(
     .click();
 }
 
-export const row = (page: Page, text: string) =>
+export const getRow = (page: Page, text: string) =>
   page.getByRole("row").filter({ hasText: text });
 
 /** Fills the open sheet's fields, by their labels. */
@@ -71,8 +72,15 @@ export async function importFarms(page: Page, csv: string) {
 
 export async function uploadChart(page: Page, barcode: string, csv: string) {
   await openMasters(page, "Tanks");
-  await row(page, barcode).click();
+  await getRow(page, barcode).click();
   await button(page, "Upload chart").click();
   await chooseFile(page, csv);
   await submitSheet(page);
+}
+
+/** Clicks the button called `name` and returns the bytes of the file that it downloads. */
+export async function downloadFile(page: Page, name: string) {
+  const download = page.waitForEvent("download");
+  await button(page, name).click();
+  return readFile(await (await download).path());
 }
