@@ -1,4 +1,3 @@
-import "@/runtime/noEval";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { App } from "@/App";

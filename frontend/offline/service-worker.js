@@ -1,4 +1,4 @@
-/* global BUILD, caches, self */
+/* global BUILD */
 
 // Opens the hauler's pages with no signal. `write.mjs` puts BUILD, the version and its files, above this.
 

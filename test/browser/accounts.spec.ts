@@ -1,4 +1,8 @@
 import type { Page } from "@playwright/test";
+import {
+  getLoadedScriptKb,
+  SIGN_IN_SCRIPT_LIMIT_KB,
+} from "../../dev/script-size";
 import { takeCode } from "../support/mail";
 import { expect, expectAccessible, signInAs, test } from "./fixtures";
 
@@ -6,6 +10,14 @@ const field = (page: Page, label: string) =>
   page.getByRole("textbox", { name: label, exact: true });
 const press = (page: Page, name: string) =>
   page.getByRole("button", { name, exact: true }).click();
+
+test("Sign-in stays within its download limit", async ({ open }) => {
+  const page = await open(null);
+  await expect(field(page, "Email")).toBeVisible();
+  const loadedKb = await getLoadedScriptKb(page);
+  expect(loadedKb).toBeGreaterThan(0);
+  expect(loadedKb).toBeLessThanOrEqual(SIGN_IN_SCRIPT_LIMIT_KB);
+});
 
 test("a link survives Sign-in, reloads and the end of the session", async ({
   server,

@@ -10,6 +10,7 @@ const inFrontend = (path: string) =>
 
 /** Serves a copy of the build, which the test can turn into a newer one. */
 const test = base.extend<{ copy: string }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
   copy: async ({}, provide) => {
     const copy = mkdtempSync(join(tmpdir(), "milkshed-web-"));
     cpSync(process.env.WEB_ROOT ?? inFrontend("dist"), copy, {

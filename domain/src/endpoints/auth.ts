@@ -1,11 +1,11 @@
 import * as z from "zod";
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../passwords";
 import { userSchema } from "../records/user";
 import * as value from "../values";
 import { endpoint } from "./endpoint";
 import { done } from "./shapes";
 
-export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_LENGTH = 200;
+export { MIN_PASSWORD_LENGTH };
 export const CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 30;
 

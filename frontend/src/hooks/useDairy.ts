@@ -1,4 +1,5 @@
-import { type Dairy, unsetDairy } from "@milkshed/domain/records/masters";
+import type { Dairy } from "@milkshed/domain/records/masters";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import { createContext, useContext, useMemo } from "react";
 import { usePreferences } from "@/stores/preferences";
 

@@ -6,18 +6,21 @@ import { CrashGuard } from "@/components/CrashGuard";
 import { useAppFonts } from "@/hooks/useAppFonts";
 import { useRuntime } from "@/hooks/useRuntime";
 import { UserContext } from "@/hooks/useUser";
+import { createLazyScreen } from "@/lazy/createLazyScreen";
+import { loadRoleApps } from "@/lazy/loaders";
+import { ScreenSuspense } from "@/lazy/ScreenSuspense";
 import type { SessionState } from "@/runtime/runtime";
 import { AuthApp } from "@/screens/auth/AuthApp";
 import { dismissToast } from "@/stores/toast";
 import { chooseLandingPage } from "./landingPage";
-import { lazySide } from "./lazySide";
-import { authLinking, haulerLinking } from "./linking";
-import { OfficeSide } from "./OfficeSide";
+import { authLinking, haulerLinking, officeLinking } from "./linking";
 import { Pages } from "./Pages";
 
-const HaulerSide = lazySide(
-  haulerLinking,
-  () => import("@/screens/hauler/HaulerApp"),
+const HaulerApp = createLazyScreen(
+  async () => (await loadRoleApps()).HaulerApp,
+);
+const OfficeApp = createLazyScreen(
+  async () => (await loadRoleApps()).OfficeApp,
 );
 
 void preventAutoHideAsync();
@@ -57,7 +60,17 @@ export function Root(): ReactElement | null {
     <CrashGuard key={user?.id}>
       {user ? (
         <UserContext value={user}>
-          {user.role === "hauler" ? <HaulerSide /> : <OfficeSide />}
+          <ScreenSuspense>
+            {user.role === "hauler" ? (
+              <Pages linking={haulerLinking}>
+                <HaulerApp />
+              </Pages>
+            ) : (
+              <Pages linking={officeLinking}>
+                <OfficeApp />
+              </Pages>
+            )}
+          </ScreenSuspense>
         </UserContext>
       ) : (
         <Pages linking={authLinking}>

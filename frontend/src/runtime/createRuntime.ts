@@ -1,3 +1,4 @@
+import { loadHaulerRuntime } from "@/lazy/loaders";
 import { crashCode } from "@/services/crashCode";
 import type { Services } from "@/services/services";
 import { haulerSlot } from "./haulerSlot";
@@ -9,7 +10,7 @@ export function createRuntime(services: Services): Runtime {
   const session = createSession(services.signIn);
   const live = createLiveEvents(services, session);
   const hauler = haulerSlot(session, async (user) => {
-    const { openHauler } = await import("./openHauler");
+    const { openHauler } = await loadHaulerRuntime();
     return openHauler(runtime, user);
   });
 

@@ -25,7 +25,7 @@ export type CallServer = <E extends Endpoint>(
 export class ServerError extends Error {
   /** The HTTP status of a refusal in our server's own words, or 0 when no such reply came. */
   readonly status: number;
-  /** A refusal code, or "offline", "timeout" or "bad_reply". */
+  /** A refusal code, or a key of `transportMessages`. */
   readonly code: string;
   readonly field?: string;
   readonly held: boolean;
@@ -40,4 +40,19 @@ export class ServerError extends Error {
     this.field = field;
     this.held = held;
   }
+}
+
+const transportMessages = {
+  offline: "Can’t reach the server. Check your connection.",
+  timeout: "The server took too long to answer.",
+  bad_reply: "The network gave an answer that was not Milkshed’s.",
+  not_loaded:
+    "Can’t reach the server. Check your connection, or reload this page.",
+};
+
+/** The error for a call that received no valid response. */
+export function createTransportError(
+  code: keyof typeof transportMessages,
+): ServerError {
+  return new ServerError(0, { code, message: transportMessages[code] });
 }

@@ -1,5 +1,5 @@
-import { logIn, refreshAccess } from "@milkshed/domain/endpoints/auth";
 import type { User } from "@milkshed/domain/records/user";
+import { loadAuthEndpoints } from "@/lazy/loaders";
 import type { ConnectivityService } from "./connectivity";
 import { savedValue, type TextStorage } from "./savedValue";
 import { ServerError, type ServerService } from "./server";
@@ -67,6 +67,7 @@ export function serverSignIn({
       refreshToken: tokens?.refreshToken,
       cookieKey: tokens?.cookieKey,
     };
+    const { refreshAccess } = await loadAuthEndpoints();
     const renewed =
       tokens &&
       (await server.call(refreshAccess, { body }).catch((error: unknown) => {
@@ -94,6 +95,7 @@ export function serverSignIn({
 
   return {
     async signIn(email, password) {
+      const { logIn } = await loadAuthEndpoints();
       const { user, sessionId, ...tokens } = await server.call(logIn, {
         body: { email, password, cookie: vault.usesCookie },
       });

@@ -1,4 +1,4 @@
-import { logOut } from "@milkshed/domain/endpoints/auth";
+import { loadAuthEndpoints } from "@/lazy/loaders";
 import type { ConnectivityService } from "./connectivity";
 import { savedValue, type TextStorage } from "./savedValue";
 import type { ServerService } from "./server";
@@ -22,6 +22,7 @@ export function signOutQueue(
   async function send(): Promise<void> {
     try {
       for (const sessionId of await waiting()) {
+        const { logOut } = await loadAuthEndpoints();
         await server.call(logOut, { body: { sessionId } });
         await saved.write((await waiting()).filter((id) => id !== sessionId));
       }

@@ -1,12 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactElement } from "react";
 import { guardScreen } from "@/components/CrashGuard";
+import { createLazyScreen } from "@/lazy/createLazyScreen";
+import { loadAuthForms } from "@/lazy/loaders";
+import { ScreenSuspense } from "@/lazy/ScreenSuspense";
 import type { AuthParams } from "@/navigation/params";
-import { ChoosePasswordScreen } from "./ChoosePasswordScreen";
-import { ForgotPasswordScreen } from "./ForgotPasswordScreen";
 import { SignInScreen } from "./SignInScreen";
 
 const Stack = createNativeStackNavigator<AuthParams>();
+
+const ForgotPasswordScreen = createLazyScreen(
+  async () => (await loadAuthForms()).ForgotPasswordScreen,
+);
+const ChoosePasswordScreen = createLazyScreen(
+  async () => (await loadAuthForms()).ChoosePasswordScreen,
+);
 
 export function AuthApp(): ReactElement {
   // Not a route param, which a shared browser would keep in its history.
@@ -15,7 +23,9 @@ export function AuthApp(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={guardScreen}
+      screenLayout={(screen) => (
+        <ScreenSuspense>{guardScreen(screen)}</ScreenSuspense>
+      )}
     >
       <Stack.Screen name="SignIn">
         {({ navigation }) => (

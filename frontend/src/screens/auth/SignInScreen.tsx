@@ -1,13 +1,14 @@
-import { logIn } from "@milkshed/domain/endpoints/auth";
 import type { ReactElement } from "react";
+import type { Resolver } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { ActionButton } from "@/components/ActionButton";
 import { FormField } from "@/components/FormField";
 import { Notice } from "@/components/Notice";
 import { space } from "@/constants/metrics";
-import { useServerForm } from "@/forms/useServerForm";
 import { useRuntime } from "@/hooks/useRuntime";
+import { useSubmitForm } from "@/hooks/useSubmitForm";
+import { loadAuthForms } from "@/lazy/loaders";
 import { AuthFrame } from "./AuthFrame";
 import { emailField, passwordField } from "./fields";
 
@@ -18,11 +19,24 @@ interface SignInScreenProps {
   ) => void;
 }
 
+const validateCredentials: Resolver<{
+  email: string;
+  password: string;
+}> = async (values, context, options) => {
+  const { signInResolver } = await loadAuthForms();
+  return signInResolver(values, context, options);
+};
+
+/** Downloads the rest of the app while the user types. Submitting retries, and reports a failure. */
+function preloadApp(): void {
+  loadAuthForms().catch(() => undefined);
+}
+
 export function SignInScreen({ onLeave }: SignInScreenProps): ReactElement {
   const { session } = useRuntime();
   const expired = useStore(session.store, (state) => state.expired);
-  const { form, submit, busy, failure, returnKey } = useServerForm(
-    logIn.body,
+  const { form, submit, busy, failure, returnKey } = useSubmitForm(
+    validateCredentials,
     { email: "", password: "" },
     ({ email, password }) => session.signIn(email, password),
   );
@@ -51,6 +65,7 @@ export function SignInScreen({ onLeave }: SignInScreenProps): ReactElement {
         control={form.control}
         name="email"
         {...emailField}
+        onFocus={preloadApp}
         {...returnKey("password")}
       />
       <FormField

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from "@milkshed/domain/endpoints/auth";
+import { MIN_PASSWORD_LENGTH } from "@milkshed/domain/passwords";
 import type { FieldProps } from "@/components/Field";
 
 const verbatim = { autoCapitalize: "none", autoCorrect: false } as const;

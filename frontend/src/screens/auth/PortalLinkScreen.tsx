@@ -7,7 +7,7 @@ import { useRuntime } from "@/hooks/useRuntime";
 import { serverUrl } from "@/services/serverUrl";
 
 /** The phone app holds none of the portal, so it points office staff there. */
-export function OfficeSide(): ReactElement {
+export function PortalLinkScreen(): ReactElement {
   const { session } = useRuntime();
   const portal = serverUrl();
   return (
