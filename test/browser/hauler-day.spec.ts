@@ -2,7 +2,6 @@ import { expect, expectAccessible, test } from "./fixtures";
 import {
   button,
   confirmDelivery,
-  deliver,
   enterDelivery,
   enterTicket,
   onScreen,
@@ -12,12 +11,7 @@ import {
   textbox,
   title,
 } from "./hauler-steps";
-
-async function typeCode(page, scanner: string, code: string) {
-  await button(page, scanner).click();
-  await textbox(page, "Type the code").fill(code);
-  await button(page, "Use code").click();
-}
+import { typeScan } from "./pickup-steps";
 
 test("with no signal, a co-mingled load adds up, blocks End shift, and is split between two plants", async ({
   dairy,
@@ -47,6 +41,7 @@ test("with no signal, a co-mingled load adds up, blocks End shift, and is split 
       "Deliver or cancel open load",
     );
     await expect(textbox(phone, "Ending odometer")).toBeHidden();
+    await expectAccessible(phone);
     await button(phone, "Back").click();
   });
 
@@ -63,7 +58,7 @@ test("with no signal, a co-mingled load adds up, blocks End shift, and is split 
     );
     await expectAccessible(phone);
     await screen.getByRole("button", { name: "Seal numbers" }).click();
-    await typeCode(phone, "Scan seal", "0071");
+    await typeScan(phone, "Scan seal", "0071");
     await textbox(phone, "Seal number").fill("<b>hi</b>");
     await button(phone, "Save seals").click();
     await button(phone, "Manifest").click();
@@ -98,8 +93,8 @@ test("with no signal, a co-mingled load adds up, blocks End shift, and is split 
     await expect(phone.getByRole("dialog")).toContainText(
       "Close with 14,000 lbs not delivered?",
     );
-    await button(phone, "Keep it open").click();
-    await typeCode(phone, "Scan plant", hilltop.barcode.toLowerCase());
+    await button(phone, "Take the rest to another plant").click();
+    await typeScan(phone, "Scan plant", hilltop.barcode.toLowerCase());
     await enterDelivery(phone, { lbs: 13_880 });
     await expect(screen).toContainText("120 lbs under (0.30%), within 2%");
     await expectAccessible(phone);
@@ -114,6 +109,7 @@ test("with no signal, a co-mingled load adds up, blocks End shift, and is split 
     await expect(screen).toContainText(
       "This is below the starting reading of 1,000",
     );
+    await expectAccessible(phone);
     await textbox(phone, "Ending odometer").fill("1,142");
     await button(phone, "End shift").click();
     await expect(screen).toContainText(
@@ -178,7 +174,7 @@ test("the route follows the truck, warns of a stop that will not fit, and takes 
   await textbox(phone, "Milk temperature").fill("12,5");
   await button(phone, "Skip stop").click();
   await expect(stop("Twin Silo")).toContainText(
-    /Milk refused · 12.5 °C.*Skipped/,
+    /Milk refused · 12.5\s°C.*Skipped/,
   );
   await expect(screen).not.toContainText("may not fit");
   await stop("Twin Silo").click();
@@ -210,9 +206,9 @@ test("a shift with no route asks about an odd odometer, and a cancelled load kee
   const screen = onScreen(phone);
 
   await button(phone, "Start shift").click();
-  await typeCode(phone, "Scan truck", "NOPE");
+  await typeScan(phone, "Scan truck", "NOPE");
   await expect(screen).toContainText("No truck in use has the code NOPE");
-  await typeCode(phone, "Scan truck", dairy.truck.barcode);
+  await typeScan(phone, "Scan truck", dairy.truck.barcode);
   await textbox(phone, "Starting odometer").fill("11,000");
   await button(phone, "Back").click();
   await button(phone, "Keep editing").click();

@@ -48,7 +48,7 @@ test("a ticket saved offline is queued, outlives a cold start, and reaches the p
   await expect(title(phone, "Sync queue")).toBeVisible();
   await expect(onScreen(phone)).toContainText("1 ticket not synced");
   await expect(onScreen(phone)).toContainText(
-    "Ticket · Alder FarmNo connection",
+    "Ticket · Alder Farm1,500 lbs · No connection",
   );
   await button(phone, "Retry now").click();
   await expect(phone.getByText("Still no connection")).toBeVisible();
@@ -129,4 +129,27 @@ test("a second tab says that the app is open elsewhere, and takes over once the 
   await first.close();
   await button(second, "Try again").click();
   await expect(onScreen(second)).toContainText("On shift");
+});
+
+test("a stop that syncs before its farm opens once the farm arrives", async ({
+  dairy,
+  open,
+}) => {
+  await dairy.startLoad();
+  const phone = await open(dairy.hauler);
+  await expect(onScreen(phone)).toContainText("Ready for a pickup");
+  await phone.context().route(/\/masters(\?|$)/, (route) => route.abort());
+  await dairy.addRoute("North", [await dairy.addFarm("Alder Farm")]);
+
+  await expect(onScreen(phone)).toContainText("Next: New farm");
+  await button(phone, "Start pickup").click();
+  await expect(onScreen(phone)).toContainText(
+    "This farm isn’t on the phone yet",
+  );
+
+  await phone.context().unrouteAll();
+  // Any change to the masters makes a connected phone pull them again.
+  await dairy.addTruck();
+  await expect(textbox(phone, "Stick reading")).toBeVisible();
+  await expect(onScreen(phone)).toContainText("Alder Farm");
 });

@@ -60,6 +60,7 @@ test("a ticket is checked as it is typed, and a double tap on Save stores it onc
   await expect(screen).toContainText(
     "That is a tank's label, not a sample vial",
   );
+  await expect(screen.getByText("Check the sample vial")).toBeInViewport();
   await expectAccessible(page);
   await typeScan(page, "Scan sample vial", "00123");
   await expect(save).toBeEnabled();
@@ -236,12 +237,14 @@ test("a farm's second tank is offered after its first, and a repeat or an unusua
 
   await page.goto(`/hauler/pickup?producerId=${farm.id}`);
   await expect(east).toContainText("Picked up at");
+  await expectAccessible(page);
   await east.click();
   await fillTicket(page, { "Stick reading": "50", ...rest });
   await button(page, "Save ticket").click();
   const question = page.getByRole("dialog", { name: "Is this right?" });
   await expect(question).toContainText("5,000 lbs is unusual for this tank");
   await expect(question).toContainText("already picked up");
+  await expectAccessible(page);
   await button(page, "Save anyway").click();
 
   await expectStored(dairy).toMatchObject([

@@ -25,7 +25,7 @@ test("a saved ticket prints with no signal, and can be edited and then voided", 
     "Sample vial": "S-1",
   });
   await button(page, "Save ticket").click();
-  await page.getByRole("button", { name: "Saved on this phone" }).click();
+  await page.getByRole("button", { name: "Last ticket and receipt" }).click();
   await expect(onScreen(page)).toContainText("On phone");
   await expectAccessible(page);
   await button(page, "Print receipt").click();
@@ -171,7 +171,7 @@ test("a paper ticket whose reply is lost, and is then corrected, is stored once"
   const haul = await dairy.startLoad();
   const page = await open(dairy.dispatcher);
   await page.goto(`/office/loads?load=${haul.load.id}`);
-  await page.getByRole("button", { name: "paper ticket" }).click();
+  await button(page, "Add ticket").click();
   const editor = page.getByRole("dialog", { name: "Key in a paper ticket" });
   await editor.getByRole("searchbox").fill("alder");
   await editor.getByRole("button", { name: "Alder Creek" }).click();

@@ -39,14 +39,21 @@ export function lbsAboard(load: LoadView): number {
   return Math.max(0, load.totalLbs - scaleTotal(load.deliveries));
 }
 
-/** One of the hauler's own recent tickets. */
+export interface SavedTicket {
+  ticket: Ticket;
+  load: LoadView;
+}
+
+/** Finds one of the hauler's own recent tickets, with its load. */
 export function findTicket(
   { loads }: Pick<HaulView, "loads">,
   ticketId: string,
-): Ticket | undefined {
-  return loads
-    .flatMap(({ tickets }) => tickets)
-    .find(({ id }) => id === ticketId);
+): SavedTicket | null {
+  for (const load of loads) {
+    const ticket = load.tickets.find(({ id }) => id === ticketId);
+    if (ticket) return { ticket, load };
+  }
+  return null;
 }
 
 /** A delivery can be corrected until its load closes, and a refused one until it is settled. */
@@ -54,11 +61,16 @@ export function mayCorrect(load: LoadView, delivery: Delivery): boolean {
   return !checkHaulerMayChange(load.status) || delivery.syncState === "error";
 }
 
+/** Whether `scaleLbs` is below the ticket total by more than the variance limit. */
+export function isShortDelivery(load: LoadView, scaleLbs: number): boolean {
+  const { lbs, flagged } = varianceOf(load.totalLbs, scaleLbs);
+  return flagged && lbs < 0;
+}
+
 /** Whether a split load has more left aboard than shrink explains. That is no variance until it closes. */
 export function isPartDelivered(load: LoadView): boolean {
-  const { lbs, flagged } = varianceOf(
-    load.totalLbs,
-    scaleTotal(load.deliveries),
+  return (
+    load.status === "delivering" &&
+    isShortDelivery(load, scaleTotal(load.deliveries))
   );
-  return load.status === "delivering" && flagged && lbs < 0;
 }

@@ -20,7 +20,7 @@ export interface DeliveryForm {
   text: DeliveryText;
   /** The net weight as it is typed, or null while it cannot be read. */
   netLbs: number | null;
-  /** The day that the unload time falls on, such as "Yesterday". */
+  /** The day that the unload time falls on, such as "Yesterday". Undefined for today. */
   dayLabel: string | undefined;
 }
 
@@ -49,16 +49,13 @@ export function useDeliveryForm(
   });
   const text = { ...defaultValues, ...useWatch({ control: form.control }) };
   const unloadedAt = readUnloadTime(text, setting());
+  const today = dayOf(services.now(), timeZone);
+  const unloadDay = unloadedAt ? dayOf(unloadedAt, timeZone) : today;
 
   return {
     form,
     text,
     netLbs: readWeights(text).weights?.scaleLbs ?? null,
-    dayLabel: unloadedAt
-      ? formatNearDay(
-          dayOf(unloadedAt, timeZone),
-          dayOf(services.now(), timeZone),
-        )
-      : undefined,
+    dayLabel: unloadDay === today ? undefined : formatNearDay(unloadDay, today),
   };
 }

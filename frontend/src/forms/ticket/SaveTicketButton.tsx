@@ -3,7 +3,7 @@ import {
   ActionButton,
   type ActionButtonProps,
 } from "@/components/ActionButton";
-import { type TicketFormProps, useSaveBlocked } from "./useTicketForm";
+import { type TicketFormProps, useBlockingField } from "./useTicketForm";
 
 /** Off while an entry is wrong. With boxes merely empty it stays on, and a tap points them out. */
 export function SaveTicketButton({
@@ -12,6 +12,6 @@ export function SaveTicketButton({
   disabled,
   ...button
 }: TicketFormProps & ActionButtonProps): ReactElement {
-  const blocked = useSaveBlocked({ form, facts });
+  const blocked = useBlockingField({ form, facts }) !== undefined;
   return <ActionButton {...button} disabled={disabled || blocked} />;
 }

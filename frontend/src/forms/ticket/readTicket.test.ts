@@ -1,7 +1,7 @@
 import { stickUnits, temperatureUnits } from "@milkshed/domain/units";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { blocksSave, type FormFacts, readTicket } from "./readTicket";
+import { findBlockingField, type FormFacts, readTicket } from "./readTicket";
 import {
   blankText,
   inOtherUnit,
@@ -49,7 +49,7 @@ test("empty boxes are required, never 0, and leave Save on to point them out", (
     message: "Required",
   });
   expect(blank.issues.sample?.kind).toBe("blank");
-  expect(blocksSave(blank)).toBe(false);
+  expect(findBlockingField(blank)).toBeUndefined();
 });
 
 test.each<[string, Partial<TicketText>, Partial<FormFacts>]>([
@@ -63,7 +63,7 @@ test.each<[string, Partial<TicketText>, Partial<FormFacts>]>([
   ["a code too long to store", { sample: "7".repeat(101) }, {}],
 ])("%s disables Save", (_name, text, more) => {
   expect(read(text, more).measured).toBeNull();
-  expect(blocksSave(read(text, more))).toBe(true);
+  expect(findBlockingField(read(text, more))).toBeDefined();
 });
 
 test("the office may leave the sample out", () => {

@@ -218,6 +218,12 @@ export function readTicket(text: TicketText, facts: FormFacts): TicketRead {
   };
 }
 
-export function blocksSave({ issues }: TicketRead): boolean {
-  return Object.values(issues).some((found) => found?.kind === "wrong");
+export type IssueField = keyof TicketRead["issues"];
+
+/** The first field, in form order, whose issue disables Save. */
+export function findBlockingField({
+  issues,
+}: TicketRead): IssueField | undefined {
+  const fields = Object.keys(issues) as IssueField[];
+  return fields.find((field) => issues[field]?.kind === "wrong");
 }

@@ -1,16 +1,17 @@
 import { useState } from "react";
 import {
-  type FieldErrors,
   type Resolver,
   useForm,
   type UseFormReturn,
   useFormState,
   useWatch,
 } from "react-hook-form";
+import { resolved } from "../resolved";
 import {
-  blocksSave,
+  findBlockingField,
   type FormFacts,
   type Issue,
+  type IssueField,
   readTicket,
 } from "./readTicket";
 import type { Measured, TicketText } from "./ticketText";
@@ -22,25 +23,18 @@ export interface TicketFormProps {
   facts: FormFacts;
 }
 
-function resolverFor(
+function createResolver(
   facts: FormFacts,
 ): Resolver<TicketText, FormFacts, Measured> {
   return (text) => {
     const { measured, issues } = readTicket(text, facts);
-    if (measured) return { values: measured, errors: {} };
-    const errors: FieldErrors<TicketText> = {};
-    const byBox = { ...issues, reading: issues.reading ?? issues.lbs };
-    for (const name of [
-      "reading",
-      "endReading",
-      "temperature",
-      "note",
-      "sample",
-    ] as const) {
-      const found = byBox[name];
-      if (found) errors[name] = { type: found.kind, message: found.message };
-    }
-    return { values: {}, errors };
+    return resolved(measured, {
+      reading: (issues.reading ?? issues.lbs)?.message,
+      endReading: issues.endReading?.message,
+      temperature: issues.temperature?.message,
+      note: issues.note?.message,
+      sample: issues.sample?.message,
+    });
   };
 }
 
@@ -49,13 +43,18 @@ export function useTicketForm(
   defaultValues: TicketText,
   facts: FormFacts,
 ): TicketForm {
-  return useForm({ defaultValues, resolver: resolverFor(facts) });
+  return useForm({ defaultValues, resolver: createResolver(facts) });
 }
 
-/** Whether an entry is plainly wrong. It follows every keystroke, so call it in the Save button alone. */
-export function useSaveBlocked({ form, facts }: TicketFormProps): boolean {
-  const typed = useWatch({ control: form.control });
-  return blocksSave(readTicket({ ...form.getValues(), ...typed }, facts));
+/** The field that disables Save, if any. It re-renders on every keystroke, so call it only in a leaf component. */
+export function useBlockingField({
+  form,
+  facts,
+}: TicketFormProps): IssueField | undefined {
+  const values = useWatch({ control: form.control });
+  return findBlockingField(
+    readTicket({ ...form.getValues(), ...values }, facts),
+  );
 }
 
 export interface ShownIssue {

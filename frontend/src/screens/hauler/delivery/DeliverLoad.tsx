@@ -3,12 +3,12 @@ import { scaleTotal } from "@milkshed/domain/loads";
 import type { Operation } from "@milkshed/domain/operations";
 import type { DeliveryEntry } from "@milkshed/domain/records/delivery";
 import { type ReactElement, type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { ConfirmSlider } from "@/components/ConfirmSlider";
 import { Panel } from "@/components/Panel";
 import { Screen } from "@/components/Screen";
-import { isPartDelivered, lbsAboard, standing } from "@/day/loads";
+import { isShortDelivery, standing } from "@/day/loads";
 import { plantName } from "@/day/names";
 import { DeliveryFields } from "@/forms/delivery/DeliveryFields";
 import { useHaul, useHauler } from "@/hooks/useHauler";
@@ -17,6 +17,7 @@ import type { LoadView } from "@/sync/views";
 import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useStamp } from "../useStamp";
+import { ShortDeliverySheet } from "./ShortDeliverySheet";
 import { Difference, Totals } from "./Totals";
 import {
   type DeliveryDraft,
@@ -55,10 +56,17 @@ function PartForm({
   const stamp = useStamp();
   const part = useNextPart(load, draft);
   const [closeId] = useState(() => hauler.newId());
-  const [asking, setAsking] = useState(false);
-  const saved = standing(load.deliveries).length;
+  // `entry` is null when the weight is blank and only the saved parts count.
+  const [shortDelivery, setShortDelivery] = useState<{
+    entry: DeliveryEntry | null;
+  } | null>(null);
+  const savedPartCount = standing(load.deliveries).length;
 
-  async function saveAndGoOn(entry: DeliveryEntry): Promise<void> {
+  function getScaleTotal(entry: DeliveryEntry | null): number {
+    return scaleTotal(load.deliveries) + (entry?.scaleLbs ?? 0);
+  }
+
+  async function savePart(entry: DeliveryEntry): Promise<void> {
     await part.save(entry);
     showToast({
       title: "Saved on this phone",
@@ -66,25 +74,36 @@ function PartForm({
     });
   }
 
-  async function close(entry: DeliveryEntry | null): Promise<void> {
-    const closing: Operation = {
+  async function splitLoad(entry: DeliveryEntry | null): Promise<void> {
+    if (entry) await savePart(entry);
+    setShortDelivery(null);
+  }
+
+  async function closeLoad(entry: DeliveryEntry | null): Promise<void> {
+    const closeEvent: Operation = {
       kind: "loadEvent",
       body: { ...stamp(), id: closeId, loadId: load.id, status: "closed" },
     };
-    await (entry
-      ? part.save(entry, closing)
-      : hauler.record([closing], draftKeyOf(load)));
+    if (entry) await part.save(entry, closeEvent);
+    else await hauler.record([closeEvent], draftKeyOf(load));
     navigation.popTo("Tabs", { screen: "Today" });
     showToast({
       title: "Load closed",
-      body: `${formatLbs(scaleTotal(load.deliveries) + (entry?.scaleLbs ?? 0))} delivered`,
+      body: `${formatLbs(getScaleTotal(entry))} delivered`,
     });
   }
 
-  async function confirm(): Promise<void> {
-    if (saved === 0 || !part.blank) await part.form.handleSubmit(close)();
-    else if (isPartDelivered(load)) setAsking(true);
-    else await close(null);
+  async function requestClose(entry: DeliveryEntry | null): Promise<void> {
+    Keyboard.dismiss();
+    if (isShortDelivery(load, getScaleTotal(entry)))
+      setShortDelivery({ entry });
+    else await closeLoad(entry);
+  }
+
+  function confirmDelivery(): Promise<void> {
+    return savedPartCount > 0 && part.blank
+      ? requestClose(null)
+      : part.form.handleSubmit(requestClose)();
   }
 
   return (
@@ -98,7 +117,7 @@ function PartForm({
       footer={
         <>
           <Difference load={load} typedLbs={part.netLbs} />
-          <ConfirmSlider onConfirm={confirm} />
+          <ConfirmSlider onConfirm={confirmDelivery} />
         </>
       }
     >
@@ -108,26 +127,25 @@ function PartForm({
           scan
           delivery={part}
           plants={haul.plants}
-          plantLabel={plantLabels[saved] ?? "Next plant"}
+          plantLabel={plantLabels[savedPartCount] ?? "Next plant"}
         />
       </Panel>
-      <Totals load={load} typedLbs={part.netLbs} />
       <ActionButton
         compact
         variant="outline"
         icon="add"
         label="Add another plant"
-        onPress={part.form.handleSubmit(saveAndGoOn)}
+        onPress={part.form.handleSubmit(savePart)}
       />
-      <ConfirmSheet
-        visible={asking}
-        title={`Close with ${formatLbs(lbsAboard(load))} not delivered?`}
-        body="The load will be flagged, and only the office can change it afterwards."
-        confirmLabel="Close load"
-        cancelLabel="Keep it open"
-        onConfirm={() => close(null)}
-        onClose={() => setAsking(false)}
-      />
+      <Totals load={load} typedLbs={part.netLbs} />
+      {shortDelivery && (
+        <ShortDeliverySheet
+          missingLbs={load.totalLbs - getScaleTotal(shortDelivery.entry)}
+          onSplitLoad={() => splitLoad(shortDelivery.entry)}
+          onCloseLoad={() => closeLoad(shortDelivery.entry)}
+          onDismiss={() => setShortDelivery(null)}
+        />
+      )}
     </Screen>
   );
 }

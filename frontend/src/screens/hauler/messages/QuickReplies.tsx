@@ -1,7 +1,6 @@
 import { type ReactElement, useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
-import { space } from "@/constants/metrics";
+import { HorizontalScroll } from "../HorizontalScroll";
 
 const replies = ["Got it", "At the plant", "Call me", "Running late"];
 
@@ -23,12 +22,7 @@ export function QuickReplies({
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.replies}
-    >
+    <HorizontalScroll>
       {replies.map((reply) => (
         <ActionButton
           key={reply}
@@ -38,12 +32,6 @@ export function QuickReplies({
           onPress={() => send(reply)}
         />
       ))}
-    </ScrollView>
+    </HorizontalScroll>
   );
 }
-
-const styles = StyleSheet.create({
-  // Runs to the screen's edges, so that a cut-off reply shows that there are more.
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
-  replies: { gap: space.sm, paddingHorizontal: space.gutter },
-});

@@ -1,6 +1,6 @@
 import { formatDistance } from "@milkshed/domain/format";
 import { AT_FARM_METRES, metresBetween } from "@milkshed/domain/geo";
-import type { Producer, Tank } from "@milkshed/domain/records/masters";
+import type { Dairy, Producer, Tank } from "@milkshed/domain/records/masters";
 import { isFarFromFarm } from "@milkshed/domain/ticket-flags";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -12,7 +12,16 @@ import { Panel } from "@/components/Panel";
 import { space } from "@/constants/metrics";
 import { useDairy } from "@/hooks/useDairy";
 import { dotted } from "../dotted";
-import { useTruckPosition } from "./useTruckPosition";
+import { useTruckPosition } from "../tracking/useTruckPosition";
+
+/** A shorter distance is within GPS error. */
+const MIN_DISPLAYED_METRES = 15;
+
+function describeDistance(metres: number, unit: Dairy["distanceUnit"]): string {
+  return metres < MIN_DISPLAYED_METRES
+    ? "You are here"
+    : `${formatDistance(metres, unit)} away`;
+}
 
 interface FarmCardProps {
   producer: Producer;
@@ -42,7 +51,7 @@ export function FarmCard({
           subtitle={dotted(
             `No. ${producer.producerNo}`,
             tank?.name,
-            metres !== null && `${formatDistance(metres, distanceUnit)} away`,
+            metres !== null && describeDistance(metres, distanceUnit),
           )}
         />
         <IconButton icon="barcode-outline" label="Scan tank" onPress={onScan} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Notice } from "@/components/Notice";
-import { useTruckPosition } from "./useTruckPosition";
+import { useTruckPosition } from "../tracking/useTruckPosition";
 
 export function NoPositionNote(): ReactElement | null {
   if (useTruckPosition()) return null;

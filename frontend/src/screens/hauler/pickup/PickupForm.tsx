@@ -1,12 +1,12 @@
 import { roomFor, ticketTotal } from "@milkshed/domain/loads";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import { type ReactElement, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ActionButton";
+import { Keyboard } from "react-native";
 import { Notice } from "@/components/Notice";
 import { ScanButton } from "@/components/ScanButton";
 import { Screen } from "@/components/Screen";
 import type { ScreenHeaderProps } from "@/components/ScreenHeader";
+import { findTicket } from "@/day/loads";
 import { SampleField } from "@/forms/ticket/SampleField";
 import { SaveTicketButton } from "@/forms/ticket/SaveTicketButton";
 import { TemperatureFields } from "@/forms/ticket/TemperatureFields";
@@ -21,11 +21,12 @@ import { FarmCard } from "./FarmCard";
 import { MoreSheet } from "./MoreSheet";
 import { NoPositionNote } from "./NoPositionNote";
 import type { ReadyPickup, Target } from "./openPickup";
+import { SaveBlockedHint } from "./SaveBlockedHint";
 import { SentBackNotice } from "./SentBackNotice";
 import { type FindBy, TankFinder } from "./TankFinder";
+import { TicketLinks } from "./TicketLinks";
 import type { PickupMoves } from "./usePickup";
 import { useSavePickup } from "./useSavePickup";
-import { findTicket } from "./visit";
 
 interface PickupFormProps {
   header: ScreenHeaderProps;
@@ -47,7 +48,7 @@ export function PickupForm({
   const { producer, tank, chart, before } = pickup;
   const ticketId = before?.id ?? pickup.id;
   const [sheet, setSheet] = useState<FindBy | "more" | null>(null);
-  const [noteAsked, setNoteAsked] = useState(false);
+  const [noteRequested, setNoteRequested] = useState(false);
 
   const own = findTicket(haul, ticketId);
   const ownLbs = own ? ticketTotal([own.ticket]) : 0;
@@ -71,10 +72,10 @@ export function PickupForm({
   const form = useTicketForm(pickup.text, facts);
   const saver = useSavePickup({ pickup, routeId, form, sampleCheck, onSaved });
 
-  const move = (target: Target): Promise<void> =>
+  const moveTicket = (target: Target): Promise<void> =>
     moves.moveTo(target, form.getValues());
-  const close = (): void => setSheet(null);
-  function open(next: typeof sheet): void {
+  const closeSheet = (): void => setSheet(null);
+  function openSheet(next: typeof sheet): void {
     Keyboard.dismiss();
     setSheet(next);
   }
@@ -91,6 +92,7 @@ export function PickupForm({
               body="Your entries are still here."
             />
           ) : null}
+          <SaveBlockedHint form={form} facts={facts} />
           <SaveTicketButton
             form={form}
             facts={facts}
@@ -111,7 +113,7 @@ export function PickupForm({
         producer={producer}
         tank={tank}
         atFarm={!before}
-        onScan={() => open("scan")}
+        onScan={() => openSheet("scan")}
       />
       <DraftNotice pickup={pickup} moves={moves} />
       <WeightFields
@@ -126,7 +128,10 @@ export function PickupForm({
           aboardLbs: load.totalLbs - ownLbs,
         }}
       />
-      <TemperatureFields form={form} noteBox={noteAsked ? "asked" : "hidden"} />
+      <TemperatureFields
+        form={form}
+        noteBox={noteRequested ? "asked" : "hidden"}
+      />
       <SampleField
         form={form}
         facts={facts}
@@ -139,45 +144,30 @@ export function PickupForm({
           />
         )}
       />
-      <View style={styles.links}>
-        {!noteAsked && pickup.text.note === "" && (
-          <ActionButton
-            variant="link"
-            icon="create-outline"
-            label="Add a note"
-            onPress={() => {
-              setNoteAsked(true);
-              form.setFocus("note");
-            }}
-          />
-        )}
-        <ActionButton
-          variant="link"
-          icon="ellipsis-horizontal"
-          label="More"
-          style={styles.more}
-          onPress={() => open("more")}
-        />
-      </View>
+      <TicketLinks
+        form={form}
+        noteRequested={noteRequested}
+        onAddNote={() => setNoteRequested(true)}
+        onMore={() => openSheet("more")}
+      />
       {!before && <NoPositionNote />}
 
-      {sheet === "more" ? (
+      {sheet === "more" && (
         <MoreSheet
           form={form}
           pickup={pickup}
-          onMove={move}
-          onSearch={() => open("search")}
-          onClose={close}
+          onMove={moveTicket}
+          onSearch={() => openSheet("search")}
+          onClose={closeSheet}
         />
-      ) : (
-        sheet && (
-          <TankFinder
-            by={sheet}
-            producer={producer}
-            onFound={move}
-            onClose={close}
-          />
-        )
+      )}
+      {(sheet === "scan" || sheet === "search") && (
+        <TankFinder
+          by={sheet}
+          producer={producer}
+          onFound={moveTicket}
+          onClose={closeSheet}
+        />
       )}
       <DoubtSheet
         doubts={saver.doubts}
@@ -187,8 +177,3 @@ export function PickupForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap" },
-  more: { flexDirection: "row-reverse", marginLeft: "auto" },
-});

@@ -3,9 +3,8 @@ import type { Ticket } from "@milkshed/domain/records/ticket";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { type ReactElement, useState } from "react";
 import { EmptyState } from "@/components/EmptyState";
-import { ErrorState } from "@/components/ErrorState";
-import { LoadingState } from "@/components/LoadingState";
 import { Screen } from "@/components/Screen";
+import { findTicket } from "@/day/loads";
 import { useHaul } from "@/hooks/useHauler";
 import { useNow } from "@/hooks/useNow";
 import type { HaulerParams } from "@/navigation/params";
@@ -15,14 +14,9 @@ import { NoPickups, TicketMissing } from "./NoTicket";
 import { isReady, type ReadyPickup } from "./openPickup";
 import { PickupForm } from "./PickupForm";
 import { pickupHeading } from "./pickupHeading";
+import { TicketPlaceholder } from "./TicketPlaceholder";
 import { usePickup } from "./usePickup";
-import {
-  findTicket,
-  routeFor,
-  tanksLeft,
-  whyLocked,
-  whyNoPickups,
-} from "./visit";
+import { findUnpumpedTanks, routeFor, whyLocked, whyNoPickups } from "./visit";
 
 type Props = NativeStackScreenProps<HaulerParams, "Pickup">;
 
@@ -69,44 +63,37 @@ function Pickup({ navigation, route: { params = {} } }: Props): ReactElement {
     onBack: () => navigation.goBack(),
   };
 
-  function moveOn(
+  function leaveAfterSave(
     { producer, tanks, tank }: ReadyPickup,
     { id: ticketId, lbs }: Pick<Ticket, "id" | "lbs">,
   ): void {
-    if (
-      !before &&
-      tanksLeft(haul, tanks, now).some(
-        ({ id, chartId }) => chartId && id !== tank.id,
-      )
-    ) {
+    const hasAnotherTank = findUnpumpedTanks(haul, tanks, now).some(
+      ({ id }) => id !== tank.id,
+    );
+    if (!before && hasAnotherTank)
       return navigation.replace("Ticket", { ticketId });
-    }
     navigation.goBack();
     showToast({
       title: "Saved on this phone",
-      body: `${formatLbs(lbs)} from ${producer.name}. Tap for the receipt.`,
-      onPress: () => navigation.navigate("Ticket", { ticketId }),
+      body: `${formatLbs(lbs)} from ${producer.name}`,
     });
   }
 
-  if (locked || state.status !== "open") {
+  if (locked) {
     return (
       <Screen {...header}>
-        {locked ? (
-          <EmptyState
-            icon="lock-closed-outline"
-            title="This ticket can’t be changed"
-            body={locked}
-          />
-        ) : state.status === "failed" ? (
-          <ErrorState
-            title="The ticket didn’t open"
-            body="This phone’s records could not be read."
-            onRetry={state.retry}
-          />
-        ) : (
-          <LoadingState />
-        )}
+        <EmptyState
+          icon="lock-closed-outline"
+          title="This ticket can’t be changed"
+          body={locked}
+        />
+      </Screen>
+    );
+  }
+  if (state.status !== "open") {
+    return (
+      <Screen {...header}>
+        <TicketPlaceholder state={state} />
       </Screen>
     );
   }
@@ -119,7 +106,7 @@ function Pickup({ navigation, route: { params = {} } }: Props): ReactElement {
       pickup={pickup}
       moves={moves}
       routeId={routeId}
-      onSaved={(saved) => moveOn(pickup, saved)}
+      onSaved={(saved) => leaveAfterSave(pickup, saved)}
     />
   ) : (
     <ChooseTank key={formKey} header={header} pickup={pickup} moves={moves} />

@@ -6,9 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { ReasonSheet } from "@/components/ReasonSheet";
 import { Txt } from "@/components/Txt";
+import type { SavedTicket } from "@/day/loads";
 import { useHaul, useHauler } from "@/hooks/useHauler";
 import { useRuntime } from "@/hooks/useRuntime";
-import { isSentBack, type SavedTicket, whyLocked } from "./visit";
+import { isSentBack, whyLocked } from "./visit";
 
 /** Edit and Void, for as long as the hauler may use them. */
 export function TicketCorrections({

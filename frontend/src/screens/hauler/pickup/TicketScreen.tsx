@@ -1,50 +1,46 @@
+import type { Tank } from "@milkshed/domain/records/masters";
 import { ticketNumber } from "@milkshed/domain/ticket-number";
 import { formatMoment } from "@milkshed/domain/time";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
-import { ErrorState } from "@/components/ErrorState";
-import { LoadingState } from "@/components/LoadingState";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { StatusPill } from "@/components/StatusPill";
-import { space } from "@/constants/metrics";
 import { syncLooks } from "@/constants/statuses";
+import { findTicket, type SavedTicket } from "@/day/loads";
 import { useHaul } from "@/hooks/useHauler";
 import type { HaulerParams } from "@/navigation/params";
-import { canShare, printHtml, shareHtml } from "@/services/printer";
+import { receiptHtml, receiptName } from "@/printing/receipt";
 import { dotted } from "../dotted";
+import { PrintButtons } from "../PrintButtons";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 import { TicketMissing } from "./NoTicket";
-import { receiptHtml, receiptName } from "./receipt";
 import { SentBackNotice } from "./SentBackNotice";
 import { TicketCorrections } from "./TicketCorrections";
+import { TicketPlaceholder } from "./TicketPlaceholder";
 import { TicketSummary } from "./TicketSummary";
 import { useReceipt } from "./useReceipt";
-import { findTicket, isSentBack, nextTank, type SavedTicket } from "./visit";
-
-type Props = NativeStackScreenProps<HaulerParams, "Ticket">;
+import { isSentBack, nextTank } from "./visit";
 
 /** A saved ticket, with its receipt and the ways to correct it. */
-export function TicketScreen({ navigation, route }: Props): ReactElement {
+export function TicketScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<HaulerParams, "Ticket">): ReactElement {
   const haul = useHaul();
-  const saved = findTicket(haul, route.params.ticketId);
-  if (saved) return <SavedTicketScreen saved={saved} navigation={navigation} />;
+  const saved = findTicket(haul, route.params?.ticketId);
+  if (saved) return <SavedTicketScreen saved={saved} />;
   return (
-    <Screen title="Ticket" onBack={() => navigation.goBack()}>
+    <Screen title="Ticket" onBack={navigation.goBack}>
       <TicketMissing />
     </Screen>
   );
 }
 
-function SavedTicketScreen({
-  saved,
-  navigation,
-}: {
-  saved: SavedTicket;
-  navigation: Props["navigation"];
-}): ReactElement {
+function SavedTicketScreen({ saved }: { saved: SavedTicket }): ReactElement {
   const haul = useHaul();
+  const navigation = useHaulerNavigation();
   const state = useReceipt(saved);
   const { ticket } = saved;
   const header = {
@@ -54,82 +50,49 @@ function SavedTicketScreen({
       formatMoment(ticket.pickedAt, haul.dairy.timeZone),
     ),
     trailing: <StatusPill {...syncLooks[ticket.syncState]} />,
-    onBack: () => navigation.goBack(),
+    onBack: navigation.goBack,
   };
   if (state.status !== "ready") {
     return (
       <Screen {...header}>
-        {state.status === "loading" ? (
-          <LoadingState />
-        ) : (
-          <ErrorState
-            title="The ticket didn’t open"
-            body="Its farm could not be read from this phone."
-            onRetry={state.retry}
-          />
-        )}
+        <TicketPlaceholder state={state} />
       </Screen>
     );
   }
 
   const { receipt, tanks } = state;
   const sentBack = isSentBack(ticket);
-  const tank = sentBack ? null : nextTank(haul, saved, tanks);
-  const nextStop = haul.routes
-    .find(({ id }) => id === ticket.routeId)
-    ?.stops.find(({ status }) => status === "pending");
-  const edit = (): void =>
+  const remainingTank = sentBack ? null : nextTank(haul, saved, tanks);
+
+  function editTicket(): void {
     navigation.navigate("Pickup", { ticketId: ticket.id });
-  const pickUp = (producerId: string, tankId?: string): void =>
+  }
+
+  function pickUpTank(tank: Tank): void {
     navigation.replace("Pickup", {
-      producerId,
-      tankId,
+      producerId: tank.producerId,
+      tankId: tank.id,
       routeId: ticket.routeId ?? undefined,
     });
+  }
 
   return (
     <Screen
       {...header}
       footer={
         <>
-          <View style={styles.row}>
-            <ActionButton
-              variant={
-                tank || sentBack || ticket.voided ? "outline" : "primary"
-              }
-              compact={Boolean(tank) || sentBack}
-              icon="print-outline"
-              label="Print receipt"
-              style={styles.grow}
-              onPress={() => printHtml(receiptHtml(receipt))}
-            />
-            {canShare && (
-              <ActionButton
-                variant="outline"
-                compact={Boolean(tank) || sentBack}
-                icon="share-outline"
-                label="Share"
-                style={styles.grow}
-                onPress={() =>
-                  shareHtml(receiptHtml(receipt), receiptName(receipt))
-                }
-              />
-            )}
-            {tank && nextStop && (
-              <ActionButton
-                variant="outline"
-                compact
-                label="Next farm"
-                style={styles.grow}
-                onPress={() => pickUp(nextStop.producerId)}
-              />
-            )}
-          </View>
-          {tank && (
+          <PrintButtons
+            primary={!remainingTank && !sentBack && !ticket.voided}
+            printLabel="Print receipt"
+            shareLabel="Share receipt"
+            fileName={receiptName(receipt)}
+            renderHtml={() => receiptHtml(receipt)}
+          />
+          {remainingTank && (
             <ActionButton
               icon="cube-outline"
-              label={`Pick up ${tank.name}`}
-              onPress={() => pickUp(ticket.producerId, tank.id)}
+              label={`Pick up ${remainingTank.name}`}
+              onPress={() => pickUpTank(remainingTank)}
             />
           )}
           {sentBack && (
@@ -138,18 +101,19 @@ function SavedTicketScreen({
               label={
                 ticket.syncState === "error" ? "Fix ticket" : "Fix and resubmit"
               }
-              onPress={edit}
+              onPress={editTicket}
             />
           )}
         </>
       }
     >
       <SentBackNotice ticket={ticket} />
-      {tank && (
+      {remainingTank && (
         <Notice
           tone="ok"
           title="Saved on this phone"
           body="This farm has another tank."
+          action={{ label: "Leave it", onPress: navigation.goBack }}
         />
       )}
       {ticket.voided && (
@@ -161,12 +125,7 @@ function SavedTicketScreen({
         />
       )}
       <TicketSummary receipt={receipt} />
-      <TicketCorrections saved={saved} onEdit={edit} />
+      <TicketCorrections saved={saved} onEdit={editTicket} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  grow: { flexGrow: 1 },
-});

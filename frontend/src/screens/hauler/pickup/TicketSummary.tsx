@@ -10,7 +10,7 @@ import { StatusPill } from "@/components/StatusPill";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
 import { dotted } from "../dotted";
-import { haulerFacts, milkFacts, type Receipt } from "./receipt";
+import { haulerFacts, milkFacts, type Receipt } from "@/printing/receipt";
 
 /** The receipt as the phone shows it. */
 export function TicketSummary({ receipt }: { receipt: Receipt }): ReactElement {

@@ -1,6 +1,7 @@
 import type { Tank } from "@milkshed/domain/records/masters";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import type { TemperatureUnit } from "@milkshed/domain/units";
+import { findTicket } from "@/day/loads";
 import {
   blankText,
   isBlank,
@@ -15,7 +16,7 @@ import {
   type PickupDraft,
   pickupDraftSchema,
 } from "./pickupDraft";
-import { findTicket, type Place } from "./visit";
+import type { Place } from "./visit";
 
 /** All that the ticket form starts from. */
 export interface OpenPickup extends Place {

@@ -13,6 +13,7 @@ import {
   startOver,
   type Target,
 } from "./openPickup";
+import type { UnloadedState } from "./TicketPlaceholder";
 
 export interface PickupMoves {
   /** Goes to another tank or farm. `typed` is what the form holds, when it is showing. */
@@ -22,11 +23,16 @@ export interface PickupMoves {
 }
 
 type PickupState =
-  | { status: "loading" }
-  | { status: "failed"; retry: () => void }
+  | UnloadedState
   | { status: "open"; pickup: OpenPickup; moves: PickupMoves; formKey: number };
 
-/** Loads the farm, the chart and the draft from this phone. `formKey` changes when the form must start afresh. */
+function isTargetMissing(target: Target, pickup: OpenPickup): boolean {
+  return Boolean(
+    (target.producerId && !pickup.producer) || (target.tankId && !pickup.tank),
+  );
+}
+
+/** Loads the producer, chart and draft from local storage. `formKey` changes when the form must be remounted. */
 export function usePickup(
   target: Target,
   before: Ticket | null,
@@ -47,31 +53,39 @@ export function usePickup(
     pickup: OpenPickup;
     formKey: number;
   } | null>(null);
-  const [failed, setFailed] = useState(false);
+  const [error, setError] = useState<"failed" | "missingFarm" | null>(null);
 
-  function show(pickup: OpenPickup): void {
-    setOpened((last) => ({ pickup, formKey: (last?.formKey ?? 0) + 1 }));
+  function loadPickup(): void {
+    openPickup(phone, target, before).then(
+      (pickup) => {
+        if (isTargetMissing(target, pickup)) return setError("missingFarm");
+        // Retries can overlap, and a late one must not replace the open form.
+        setOpened((current) => current ?? { pickup, formKey: 0 });
+      },
+      () => setError("failed"),
+    );
   }
 
-  function open(): void {
-    openPickup(phone, target, before).then(show, () => setFailed(true));
+  function replacePickup(pickup: OpenPickup): void {
+    setOpened((current) => ({ pickup, formKey: (current?.formKey ?? 0) + 1 }));
   }
 
-  const openOnce = useEffectEvent(open);
-  useEffect(() => openOnce(), []);
+  const loadOnMount = useEffectEvent(loadPickup);
+  useEffect(() => loadOnMount(), []);
 
   if (!opened)
-    return failed ? { status: "failed", retry: open } : { status: "loading" };
+    return error ? { status: error, retry: loadPickup } : { status: "loading" };
   const { pickup } = opened;
   const moves: PickupMoves = {
     async moveTo(next, text = pickup.text) {
       const moved = await movePickup(phone, { ...pickup, text }, next);
-      show(moved);
+      replacePickup(moved);
       onMoved({ producerId: moved.producer?.id, tankId: moved.tank?.id });
     },
-    startOver: () => startOver(phone, pickup).then(show),
+    startOver: () => startOver(phone, pickup).then(replacePickup),
     async restoreDraft() {
-      if (pickup.draft) show(await restoreDraft(phone, pickup.draft, before));
+      if (pickup.draft)
+        replacePickup(await restoreDraft(phone, pickup.draft, before));
     },
   };
   return { status: "open", ...opened, moves };

@@ -1,9 +1,10 @@
 import type { Producer, Tank } from "@milkshed/domain/records/masters";
 import { useEffect, useState } from "react";
+import type { SavedTicket } from "@/day/loads";
 import { useDairy } from "@/hooks/useDairy";
 import { useHaul, useHauler } from "@/hooks/useHauler";
-import type { Receipt } from "./receipt";
-import type { SavedTicket } from "./visit";
+import type { Receipt } from "@/printing/receipt";
+import type { UnloadedState } from "./TicketPlaceholder";
 
 interface Farm {
   producer: Producer;
@@ -12,17 +13,17 @@ interface Farm {
 }
 
 type ReceiptState =
-  | { status: "loading" }
-  | { status: "failed"; retry: () => void }
-  | { status: "ready"; receipt: Receipt; tanks: Tank[] };
+  UnloadedState | { status: "ready"; receipt: Receipt; tanks: Tank[] };
 
-/** A ticket with the names that go on its receipt, and its farm's tanks, all from this phone. */
+/** Loads a ticket's receipt data and its producer's tanks from local storage. */
 export function useReceipt({ ticket, load }: SavedTicket): ReceiptState {
   const { masters } = useHauler();
   const { user, trucks } = useHaul();
   const dairy = useDairy();
-  const [farm, setFarm] = useState<Farm | "failed" | null>(null);
-  const [tries, setTries] = useState(0);
+  const [farm, setFarm] = useState<Farm | "failed" | "missingFarm" | null>(
+    null,
+  );
+  const [retryCount, setRetryCount] = useState(0);
   const { producerId, tankId } = ticket;
 
   useEffect(() => {
@@ -32,13 +33,13 @@ export function useReceipt({ ticket, load }: SavedTicket): ReceiptState {
       masters.tanksOf(producerId),
     ]).then(
       ([producer, tank, tanks]) =>
-        setFarm(producer && tank ? { producer, tank, tanks } : "failed"),
+        setFarm(producer && tank ? { producer, tank, tanks } : "missingFarm"),
       () => setFarm("failed"),
     );
-  }, [masters, producerId, tankId, tries]);
+  }, [masters, producerId, tankId, retryCount]);
 
-  if (farm === "failed")
-    return { status: "failed", retry: () => setTries(tries + 1) };
+  if (farm === "failed" || farm === "missingFarm")
+    return { status: farm, retry: () => setRetryCount((count) => count + 1) };
   if (farm?.tank.id !== tankId) return { status: "loading" };
   const { producer, tank, tanks } = farm;
   const truck = trucks.find(({ id }) => id === load.truckId);

@@ -11,6 +11,7 @@ import type { Pickup } from "@milkshed/domain/records/stop";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import { refusals } from "@milkshed/domain/refusals";
 import { isRepeatPickup } from "@milkshed/domain/ticket-flags";
+import type { SavedTicket } from "@/day/loads";
 import { routesInTurn } from "@/day/routes";
 import type { HaulView, LoadView, RouteView, StopView } from "@/sync/views";
 
@@ -20,22 +21,6 @@ export interface Place {
   tanks: Tank[];
   tank: Tank | null;
   chart: { id: string; rows: ChartRow[] } | null;
-}
-
-export interface SavedTicket {
-  ticket: Ticket;
-  load: LoadView;
-}
-
-export function findTicket(
-  haul: HaulView,
-  ticketId: string,
-): SavedTicket | null {
-  for (const load of haul.loads) {
-    const ticket = load.tickets.find(({ id }) => id === ticketId);
-    if (ticket) return { ticket, load };
-  }
-  return null;
 }
 
 /** When the tank's milk was taken, if that is close enough to `at` to make another ticket a repeat. */
@@ -62,12 +47,15 @@ export function takenAt(
   return times.sort().at(-1) ?? null;
 }
 
-export function tanksLeft(
+/** The tanks that have a chart and no pickup within the repeat window of `at`. */
+export function findUnpumpedTanks(
   haul: HaulView,
   tanks: readonly Tank[],
   at: string,
 ): Tank[] {
-  return tanks.filter((tank) => takenAt(haul, tank.id, at) === null);
+  return tanks.filter(
+    ({ id, chartId }) => chartId && takenAt(haul, id, at) === null,
+  );
 }
 
 /** The route that a pickup counts on: the one it was opened from, unless the farm waits on another of today's. */
@@ -128,8 +116,5 @@ export function nextTank(
     load.tickets.at(-1)?.id !== ticket.id
   )
     return null;
-  return (
-    tanksLeft(haul, tanks, ticket.pickedAt).find(({ chartId }) => chartId) ??
-    null
-  );
+  return findUnpumpedTanks(haul, tanks, ticket.pickedAt)[0] ?? null;
 }

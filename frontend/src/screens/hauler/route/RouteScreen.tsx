@@ -2,11 +2,9 @@ import { plural } from "@milkshed/domain/format";
 import { dayOf, formatNearDay } from "@milkshed/domain/time";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useEffect } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { FilterChip } from "@/components/FilterChip";
 import { Screen } from "@/components/Screen";
 import { StatusPill } from "@/components/StatusPill";
-import { space } from "@/constants/metrics";
 import { routeLooks } from "@/constants/statuses";
 import { plantName } from "@/day/names";
 import { nextRouteStop } from "@/day/nextStep";
@@ -16,8 +14,10 @@ import { useNow } from "@/hooks/useNow";
 import type { HaulerTabParams } from "@/navigation/params";
 import type { RouteView } from "@/sync/views";
 import { dotted } from "../dotted";
+import { HorizontalScroll } from "../HorizontalScroll";
 import { StartShiftButton } from "../shift/StartShiftButton";
-import { useTruckPosition } from "../pickup/useTruckPosition";
+import { SyncBanner } from "../sync/SyncBanner";
+import { useTruckPosition } from "../tracking/useTruckPosition";
 import { NoRoute } from "./NoRoute";
 import { RouteNotices } from "./RouteNotices";
 import { RouteStops } from "./RouteStops";
@@ -57,16 +57,12 @@ export function RouteScreen({
         )
       }
       trailing={route && <StatusPill {...routeLooks[route.status]} />}
+      banner={<SyncBanner />}
       footer={!haul.shift && <StartShiftButton />}
       onRefresh={() => hauler.syncNow()}
     >
       {choices.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.chips}
-        >
+        <HorizontalScroll>
           {choices.map((choice) => (
             <FilterChip
               key={choice.id}
@@ -75,15 +71,10 @@ export function RouteScreen({
               onPress={() => navigation.setParams({ routeId: choice.id })}
             />
           ))}
-        </ScrollView>
+        </HorizontalScroll>
       )}
       <RouteNotices />
       {route ? <RouteStops key={route.id} route={route} /> : <NoRoute />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
-  chips: { gap: space.sm, paddingHorizontal: space.gutter },
-});

@@ -7,12 +7,12 @@ import { useHaul } from "@/hooks/useHauler";
 import type { RouteView, StopView } from "@/sync/views";
 import { ProducerSearchSheet } from "../ProducerSearchSheet";
 import { useHaulerNavigation } from "../useHaulerNavigation";
-import { useTruckPosition } from "../pickup/useTruckPosition";
+import { useTruckPosition } from "../tracking/useTruckPosition";
 import { FitWarning } from "./FitWarning";
 import { SkipSheet } from "./SkipSheet";
 import { StopList } from "./StopList";
 import { StopSheet } from "./StopSheet";
-import { tanksLeft } from "./stopWords";
+import { countTanksLeft } from "./stopWords";
 import { useStopActions } from "./useStopActions";
 
 type OpenSheet =
@@ -39,9 +39,9 @@ export function RouteStops({ route }: { route: RouteView }): ReactElement {
     } = stop;
     if (status === "pending") return actions.pickUp(producerId);
     const onlyTicket =
-      first && !second ? findTicket(haul, first.id) : undefined;
+      first && !second ? findTicket(haul, first.id)?.ticket : undefined;
     // With no milk left at the farm, its ticket is all that there is to open.
-    if (onlyTicket?.endReading === null && tanksLeft(stop) === 0)
+    if (onlyTicket?.endReading === null && countTanksLeft(stop) === 0)
       navigation.navigate("Ticket", { ticketId: onlyTicket.id });
     else setSheet({ kind: "stop", producerId });
   }

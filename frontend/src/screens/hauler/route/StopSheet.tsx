@@ -13,7 +13,7 @@ import { useDairy } from "@/hooks/useDairy";
 import { useHaul } from "@/hooks/useHauler";
 import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
-import { describeStop, tanksLeft } from "./stopWords";
+import { describeStop, countTanksLeft } from "./stopWords";
 import { useStopActions } from "./useStopActions";
 
 /** What was done at a stop that is picked up or skipped, and the ways to go on from there. */
@@ -28,7 +28,7 @@ export function StopSheet({
   const actions = useStopActions(route);
   const { producerId, skip, pickups } = stop;
   const again =
-    tanksLeft(stop) > 0 ? "Pick up another tank" : "Pick up here again";
+    countTanksLeft(stop) > 0 ? "Pick up another tank" : "Pick up here again";
 
   function pickUp(): void {
     onClose();
@@ -68,7 +68,7 @@ export function StopSheet({
     >
       {skip?.note ? <Txt>“{skip.note}”</Txt> : null}
       {pickups.map(({ id, lbs, pickedAt }) => {
-        const ticket = findTicket(haul, id);
+        const ticket = findTicket(haul, id)?.ticket;
         return (
           <ListRow
             key={id}

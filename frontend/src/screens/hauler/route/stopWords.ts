@@ -5,15 +5,14 @@ import { formatTime } from "@milkshed/domain/time";
 import type { StopView } from "@/sync/views";
 import { dotted } from "../dotted";
 
-export function tanksLeft({ pickups, tankCount }: StopView): number {
+export function countTanksLeft({ pickups, tankCount }: StopView): number {
   return Math.max(
     0,
     tankCount - new Set(pickups.map(({ tankId }) => tankId)).size,
   );
 }
 
-/** The line under a stop's name. */
-export function describeStop(
+function joinStopDetails(
   stop: StopView,
   distance: string | null,
   dairy: Dairy,
@@ -21,7 +20,7 @@ export function describeStop(
   const { pickups, skip, expectedLbs, tankCount } = stop;
   const last = pickups.at(-1);
   if (last) {
-    const left = tanksLeft(stop);
+    const left = countTanksLeft(stop);
     return dotted(
       formatLbs(pickups.reduce((sum, { lbs }) => sum + lbs, 0)),
       left > 0
@@ -44,4 +43,13 @@ export function describeStop(
     expectedLbs !== null && `${usually} ${formatLbs(expectedLbs)}`,
     tankCount > 1 && `${tankCount} tanks`,
   );
+}
+
+/** The subtitle of a stop. It often wraps, so each number is tied to its unit by a no-break space. */
+export function describeStop(
+  stop: StopView,
+  distance: string | null,
+  dairy: Dairy,
+): string {
+  return joinStopDetails(stop, distance, dairy).replace(/(\d) /g, "$1\u00a0");
 }

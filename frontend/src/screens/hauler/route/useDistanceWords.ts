@@ -3,7 +3,7 @@ import { metresTo, stopAt } from "@/day/routes";
 import { useDairy } from "@/hooks/useDairy";
 import { useHaul } from "@/hooks/useHauler";
 import type { RouteView, StopView } from "@/sync/views";
-import { useTruckPosition } from "../pickup/useTruckPosition";
+import { useTruckPosition } from "../tracking/useTruckPosition";
 
 /** Words how far each stop of a route is: "You are here", "2.4 mi", or null with no position. */
 export function useDistanceWords(

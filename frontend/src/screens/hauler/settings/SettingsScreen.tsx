@@ -1,4 +1,3 @@
-import { dayOf, formatMoment, formatTime } from "@milkshed/domain/time";
 import Constants from "expo-constants";
 import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -10,30 +9,19 @@ import { Panel } from "@/components/Panel";
 import { Screen } from "@/components/Screen";
 import { Txt } from "@/components/Txt";
 import { useDairy } from "@/hooks/useDairy";
-import { useQueue } from "@/hooks/useHauler";
-import { useNow } from "@/hooks/useNow";
-import { useHaulerNavigation } from "../useHaulerNavigation";
 import { ChangePasswordSheet } from "@/screens/auth/ChangePasswordSheet";
+import { useLastSyncLabel } from "../sync/useLastSyncLabel";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 import { DisplayPanel } from "./DisplayPanel";
 import { LeavingSheet } from "./LeavingSheet";
 import { PermissionsPanel } from "./PermissionsPanel";
 import { ProfileCard } from "./ProfileCard";
 import type { Leaving } from "./useLeaving";
 
-function useLastSync(): string {
-  const { lastSyncedAt } = useQueue();
-  const { timeZone } = useDairy();
-  const today = dayOf(useNow(), timeZone);
-  if (lastSyncedAt === null) return "Waiting for the first sync";
-  const format =
-    dayOf(lastSyncedAt, timeZone) === today ? formatTime : formatMoment;
-  return `Last synced ${format(lastSyncedAt, timeZone)}`;
-}
-
 export function SettingsScreen(): ReactElement {
   const navigation = useHaulerNavigation();
   const dairy = useDairy();
-  const lastSync = useLastSync();
+  const lastSyncLabel = useLastSyncLabel();
   const [sheet, setSheet] = useState<Leaving | "password" | null>(null);
   const close = (): void => setSheet(null);
   const openQueue = (): void => navigation.navigate("SyncQueue");
@@ -58,7 +46,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           leading={<IconChip icon="sync-outline" />}
           title="Sync queue"
-          subtitle={lastSync}
+          subtitle={lastSyncLabel}
           onPress={openQueue}
         />
         <ListRow

@@ -18,6 +18,7 @@ import { useStamp } from "../useStamp";
 import { LeaveGuard } from "./LeaveGuard";
 import { OddOdometerSheet } from "./OddOdometerSheet";
 import { odometerField, readOdometer } from "./odometer";
+import { PendingStopsWarning } from "./PendingStopsWarning";
 import { ShiftTiles } from "./ShiftTiles";
 import { UnsyncedWarning } from "./UnsyncedWarning";
 
@@ -82,6 +83,7 @@ export function EndShiftForm({ shift }: { shift: Shift }): ReactElement {
           hint={`Started at ${formatNumber(shift.startOdo)}`}
         />
       </Panel>
+      <PendingStopsWarning />
       <ShiftTiles summary={summary} />
 
       {doubted !== null && (

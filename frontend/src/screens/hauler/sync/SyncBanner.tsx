@@ -1,12 +1,10 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/Notice";
-import type { HaulerParams } from "@/navigation/params";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useUnsynced } from "./useUnsynced";
 
-export function UnsyncedNotice({
-  onPress,
-}: {
+export function UnsyncedNotice(notice: {
+  body?: string;
   onPress?: () => void;
 }): ReactElement | null {
   const { label, urgent } = useUnsynced();
@@ -16,13 +14,18 @@ export function UnsyncedNotice({
       title={label}
       tone={urgent ? "alarm" : "warn"}
       icon="cloud-offline-outline"
-      onPress={onPress}
+      {...notice}
     />
   );
 }
 
-/** Says what has not reached the office, and opens the Sync queue. */
-export function SyncBanner(): ReactElement {
-  const navigation = useNavigation<NavigationProp<HaulerParams>>();
-  return <UnsyncedNotice onPress={() => navigation.navigate("SyncQueue")} />;
+/** An UnsyncedNotice that opens the Sync queue. */
+export function SyncBanner({ body }: { body?: string }): ReactElement {
+  const navigation = useHaulerNavigation();
+  return (
+    <UnsyncedNotice
+      body={body}
+      onPress={() => navigation.navigate("SyncQueue")}
+    />
+  );
 }

@@ -1,11 +1,10 @@
 import { formatNumber } from "@milkshed/domain/format";
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { StatusPill, type StatusPillProps } from "@/components/StatusPill";
 import { Touchable } from "@/components/Touchable";
 import { radius } from "@/constants/metrics";
-import type { HaulerParams } from "@/navigation/params";
+import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useUnsynced } from "./useUnsynced";
 
 function lookOf({
@@ -26,7 +25,7 @@ function lookOf({
 
 /** The badge with the number of unsynced items. It opens the Sync queue. */
 export function SyncPill(): ReactElement {
-  const navigation = useNavigation<NavigationProp<HaulerParams>>();
+  const navigation = useHaulerNavigation();
   const look = lookOf(useUnsynced());
   return (
     <Touchable

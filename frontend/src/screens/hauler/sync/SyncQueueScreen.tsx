@@ -1,4 +1,3 @@
-import { dayOf, formatMoment, formatTime } from "@milkshed/domain/time";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -6,7 +5,6 @@ import { Caption } from "@/components/Caption";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { Txt } from "@/components/Txt";
-import { useDairy } from "@/hooks/useDairy";
 import { useHauler, useQueue } from "@/hooks/useHauler";
 import { useNow } from "@/hooks/useNow";
 import type { HaulerParams } from "@/navigation/params";
@@ -14,21 +12,15 @@ import { showToast } from "@/stores/toast";
 import { failsAlone, isOverdue, listedItems } from "@/sync/unsynced";
 import { UnsyncedNotice } from "./SyncBanner";
 import { TroubledItem } from "./TroubledItem";
+import { useLastSyncLabel } from "./useLastSyncLabel";
 import { WaitingList } from "./WaitingList";
-
-function lastSynced(at: number | null, now: number, timeZone: string): string {
-  if (at === null) return "Not synced yet";
-  const format =
-    dayOf(at, timeZone) === dayOf(now, timeZone) ? formatTime : formatMoment;
-  return `Last synced ${format(at, timeZone)}`;
-}
 
 export function SyncQueueScreen({
   navigation,
 }: NativeStackScreenProps<HaulerParams, "SyncQueue">): ReactElement {
   const hauler = useHauler();
-  const { items, pings, online, lastSyncedAt } = useQueue();
-  const { timeZone } = useDairy();
+  const { items, pings, online } = useQueue();
+  const lastSyncLabel = useLastSyncLabel();
   const now = useNow();
 
   const listed = listedItems(items);
@@ -53,7 +45,7 @@ export function SyncQueueScreen({
   return (
     <Screen
       title="Sync queue"
-      subtitle={lastSynced(lastSyncedAt, now, timeZone)}
+      subtitle={lastSyncLabel}
       onBack={() => navigation.goBack()}
       footer={
         <ActionButton

@@ -1,5 +1,4 @@
 import { formatTime } from "@milkshed/domain/time";
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
@@ -9,14 +8,17 @@ import { Notice } from "@/components/Notice";
 import { Panel } from "@/components/Panel";
 import { space } from "@/constants/metrics";
 import { useHaul, useHauler } from "@/hooks/useHauler";
-import type { HaulerParams } from "@/navigation/params";
 import { showToast } from "@/stores/toast";
 import type { QueueItem } from "@/sync/views";
 import { dotted } from "../dotted";
+import {
+  type HaulerNavigation,
+  useHaulerNavigation,
+} from "../useHaulerNavigation";
 import { describeOperation } from "./itemWords";
 
 /** Refusals that no change to the item's own entries would lift. */
-const forTheOffice = [
+const officeOnlyRefusalCodes = [
   "parent_held",
   "parent_dismissed",
   "load_closed",
@@ -24,11 +26,11 @@ const forTheOffice = [
   "already_voided",
 ];
 
-function fixOf(
+function getFixAction(
   { kind, body, refused, errorCode }: QueueItem,
-  { navigate }: NavigationProp<HaulerParams>,
+  { navigate }: HaulerNavigation,
 ): { label: string; onPress: () => void } | null {
-  if (!refused || forTheOffice.includes(errorCode ?? "")) return null;
+  if (!refused || officeOnlyRefusalCodes.includes(errorCode ?? "")) return null;
   if (kind === "ticket" || kind === "ticketRevision") {
     const ticketId = kind === "ticket" ? body.id : body.ticketId;
     return kind === "ticket" || body.entry
@@ -50,7 +52,7 @@ function fixOf(
 export function TroubledItem({ item }: { item: QueueItem }): ReactElement {
   const hauler = useHauler();
   const haul = useHaul();
-  const fix = fixOf(item, useNavigation());
+  const fix = getFixAction(item, useHaulerNavigation());
   const { title, detail } =
     item.kind === "message"
       ? { title: "Message", detail: item.body.body }

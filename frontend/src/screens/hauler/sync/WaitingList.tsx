@@ -9,35 +9,37 @@ import { Txt } from "@/components/Txt";
 import { useHaul, useQueue } from "@/hooks/useHauler";
 import { isOperation } from "@/sync/unsettled";
 import type { HaulView, QueueItem, QueueState } from "@/sync/views";
+import { dotted } from "../dotted";
 import { describeOperation, itemIcons } from "./itemWords";
 
 interface Row {
   key: string;
   icon: IconName;
   title: string;
+  detail?: string;
   lastError: string | null;
   queuedAt: number;
 }
 
 /** A row for each operation, then one for all pings and one for all messages. */
-function rowsOf(
+function buildRows(
   items: readonly QueueItem[],
   pings: QueueState["pings"],
   haul: HaulView,
 ): Row[] {
-  const rowOf = (
+  const buildRow = (
     { kind, body, lastError, queuedAt }: QueueItem,
-    title: string,
+    text: Pick<Row, "title" | "detail">,
   ): Row => ({
     key: body.id,
     icon: itemIcons[kind],
-    title,
+    ...text,
     lastError,
     queuedAt,
   });
   const rows = items
     .filter(isOperation)
-    .map((item) => rowOf(item, describeOperation(item, haul).title));
+    .map((item) => buildRow(item, describeOperation(item, haul)));
   if (pings.oldestAt !== null) {
     rows.push({
       key: "pings",
@@ -53,7 +55,9 @@ function rowsOf(
   }
   const messages = items.filter(({ kind }) => kind === "message");
   if (messages[0])
-    rows.push(rowOf(messages[0], plural(messages.length, "message")));
+    rows.push(
+      buildRow(messages[0], { title: plural(messages.length, "message") }),
+    );
   return rows;
 }
 
@@ -68,13 +72,16 @@ export function WaitingList({
   const { pings, syncing } = useQueue();
   return (
     <Panel divided>
-      {rowsOf(items, pings, haul).map(
-        ({ key, icon, title, lastError, queuedAt }) => (
+      {buildRows(items, pings, haul).map(
+        ({ key, icon, title, detail, lastError, queuedAt }) => (
           <ListRow
             key={key}
             leading={<IconChip icon={icon} tone="warn" />}
             title={title}
-            subtitle={lastError ?? (syncing ? "Sending" : "Waiting to send")}
+            subtitle={dotted(
+              detail,
+              lastError ?? (syncing ? "Sending" : "Waiting to send"),
+            )}
             trailing={
               <Txt variant="small" tone="soft" tabular>
                 {now - queuedAt < MINUTE

@@ -2,6 +2,7 @@ import { formatLbs, formatTruck } from "@milkshed/domain/format";
 import { nameOfOperation } from "@milkshed/domain/operation-names";
 import type { Operation } from "@milkshed/domain/operations";
 import type { IconName } from "@/components/Icon";
+import { findTicket } from "@/day/loads";
 import { byId } from "@/sync/fold";
 import type { HaulView, QueueItem } from "@/sync/views";
 import { dotted } from "../dotted";
@@ -35,12 +36,7 @@ function factsOf(
     case "ticket":
       return { name: haul.producers[body.producerId]?.name, lbs: body.lbs };
     case "ticketRevision": {
-      const entry =
-        body.entry ??
-        byId(
-          haul.loads.flatMap(({ tickets }) => tickets),
-          body.ticketId,
-        );
+      const entry = body.entry ?? findTicket(haul, body.ticketId)?.ticket;
       return {
         name: entry && haul.producers[entry.producerId]?.name,
         lbs: entry?.lbs,

@@ -24,15 +24,19 @@ export function Hero({
 
   return (
     <View style={[styles.hero, shift && styles.onShift]}>
-      <View style={styles.line}>
-        <Icon
-          name={shift ? "ellipse" : "ellipse-outline"}
-          size={10}
-          tone={ink}
-        />
-        <Txt variant="label" tone={ink} style={styles.fill}>
-          {shift ? `On shift · ${truckName(haul, shift.truckId)}` : "Off shift"}
-        </Txt>
+      <View style={styles.statusLine}>
+        <View style={styles.status}>
+          <Icon
+            name={shift ? "ellipse" : "ellipse-outline"}
+            size={10}
+            tone={ink}
+          />
+          <Txt variant="label" tone={ink} style={styles.statusLabel}>
+            {shift
+              ? `On shift · ${truckName(haul, shift.truckId)}`
+              : "Off shift"}
+          </Txt>
+        </View>
         {shift && (
           <Txt variant="small" tone={ink} maxFontSizeMultiplier={1.3}>
             Since {formatTime(shift.startedAt, dairy.timeZone)}
@@ -68,8 +72,20 @@ const useStyles = themedStyles((p, m) =>
       backgroundColor: p.idle,
     },
     onShift: { backgroundColor: p.brand, boxShadow: `0 6px 16px ${p.shadow}` },
-    line: { flexDirection: "row", alignItems: "center", gap: 6 },
-    fill: { flex: 1 },
+    statusLine: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "space-between",
+      columnGap: space.sm,
+    },
+    status: {
+      flexDirection: "row",
+      flexShrink: 1,
+      alignItems: "center",
+      gap: 6,
+    },
+    statusLabel: { flexShrink: 1 },
     aside: {
       minHeight: m.target,
       justifyContent: "center",

@@ -1,31 +1,28 @@
-import { formatNumber } from "@milkshed/domain/format";
 import { dayOf, formatDay } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { Caption } from "@/components/Caption";
 import { Screen } from "@/components/Screen";
-import { StatTile } from "@/components/StatTile";
-import { lbsAboard } from "@/day/loads";
 import { greeting } from "@/day/names";
 import { nextRouteStop, nextStep } from "@/day/nextStep";
-import { routesAhead, routesToday, stopsWith } from "@/day/routes";
-import { summarizeShift } from "@/day/shiftSummary";
+import { routesAhead, routesToday } from "@/day/routes";
 import { useHaul, useHauler } from "@/hooks/useHauler";
 import { useNow } from "@/hooks/useNow";
 import { FitWarning } from "../route/FitWarning";
 import { RouteNotices } from "../route/RouteNotices";
 import { useDistanceWords } from "../route/useDistanceWords";
 import { SyncBanner } from "../sync/SyncBanner";
-import { TileRow } from "../TileRow";
 import { TrackingNotices } from "../tracking/TrackingNotices";
 import { useHaulerNavigation } from "../useHaulerNavigation";
-import { useTruckPosition } from "../pickup/useTruckPosition";
+import { useTruckPosition } from "../tracking/useTruckPosition";
 import { HeaderPills } from "./HeaderPills";
 import { Hero } from "./Hero";
 import { heroContent } from "./heroContent";
 import { LastShift } from "./LastShift";
+import { LastTicket } from "./LastTicket";
 import { MastersProgress } from "./MastersProgress";
 import { OpenLoadPanel } from "./OpenLoadPanel";
+import { ProgressTiles } from "./ProgressTiles";
 import { ReturnedTickets } from "./ReturnedTickets";
 import { RouteList } from "./RouteList";
 
@@ -37,7 +34,6 @@ export function TodayScreen(): ReactElement {
   const { shift, load, dairy, user } = haul;
   const today = dayOf(now, dairy.timeZone);
   const routes = routesToday(haul, now);
-  const stops = routes.flatMap((route) => route.stops);
   const next = nextRouteStop(haul, now, useTruckPosition());
   const step = nextStep(haul, next);
   const ahead = next ? [] : routesAhead(haul, now);
@@ -46,6 +42,8 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen
+      // Remounting resets the scroll offset, so that a new step's hero is in view.
+      key={step.kind}
       eyebrow={formatDay(today, "long")}
       title={greeting(user.name, now, dairy.timeZone)}
       trailing={<HeaderPills />}
@@ -57,29 +55,8 @@ export function TodayScreen(): ReactElement {
       {step.kind === "pickUp" && <FitWarning {...step.next} />}
       <TrackingNotices />
       <MastersProgress />
-      {shift && (
-        <TileRow>
-          <StatTile
-            tone="ok"
-            label="Picked up"
-            value={
-              stops.length > 0
-                ? stopsWith("picked_up", stops).length
-                : summarizeShift(haul, shift, now).farms
-            }
-          />
-          <StatTile
-            tone="warn"
-            label="To go"
-            value={stopsWith("pending", stops).length}
-          />
-          <StatTile
-            tone="info"
-            label="lbs aboard"
-            value={formatNumber(load ? lbsAboard(load) : 0)}
-          />
-        </TileRow>
-      )}
+      <LastTicket />
+      {shift && <ProgressTiles shift={shift} now={now} />}
       {shift && <ReturnedTickets today={today} />}
       {routes.length > 0 && <Caption>Today’s routes</Caption>}
       <RouteList routes={routes} today={today} />

@@ -15,8 +15,8 @@ import type { User } from "@milkshed/domain/records/user";
 import { ticketNumber } from "@milkshed/domain/ticket-number";
 import { dayOf, formatDay, formatTime } from "@milkshed/domain/time";
 import { type Measured, otherUnit } from "@/forms/ticket/ticketText";
-import { html } from "@/printing/html";
-import { factTable, printablePage } from "@/printing/page";
+import { html } from "./html";
+import { factTable, printablePage } from "./page";
 
 export interface Receipt {
   ticket: Pick<
