@@ -5,18 +5,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { Modal, Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import {
+  OverlayWindow,
+  type OverlayWindowProps,
+} from "@/components/OverlayWindow";
 import { ToastHost } from "@/components/ToastHost";
 
 export const InOverlay = createContext(false);
-
-interface OverlayProps {
-  /** The dialog's name for a screen reader. */
-  label: string;
-  /** Called by Escape and by Android's back. */
-  onClose: () => void;
-  children: ReactNode;
-}
 
 /** A browser would drop the focus when a dialog with an auto-focused field closes. */
 function useFocusReturn(): void {
@@ -36,28 +32,21 @@ function useFocusReturn(): void {
   );
 }
 
-/** A dialog over the whole window, system bars included. It has no animation, so that iOS can swap one for another. */
+/** A dialog over the whole window, with its own toast host. */
 export function Overlay({
   label,
   onClose,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayWindowProps): ReactElement {
   useFocusReturn();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <OverlayWindow label={label} onClose={onClose}>
       {/* A field in here must not scroll the form that lies underneath. */}
       <View style={styles.window} onFocus={(event) => event.stopPropagation()}>
         <InOverlay value>{children}</InOverlay>
         <ToastHost />
       </View>
-    </Modal>
+    </OverlayWindow>
   );
 }
 

@@ -31,9 +31,13 @@ export function PickerField<Value extends string>({
   const isWheel = Platform.OS === "ios";
   const open = (): void => setActive(true);
   const close = (): void => setActive(false);
-  const items = chosen
-    ? options
-    : [{ value: "", label: placeholder }, ...options];
+  // Removing the placeholder after a choice would shift the rows of a wheel that is still open.
+  const needsPlaceholder = isWheel
+    ? options.every((option) => option.value !== "")
+    : !chosen;
+  const items = needsPlaceholder
+    ? [{ value: "", label: placeholder }, ...options]
+    : options;
 
   const picker = (
     <Picker<string>

@@ -11,6 +11,8 @@ const day = {
 
   brand: "#FF9470",
   brandHover: "#FFA586",
+  /** The end of the gradient that starts at `brand`. */
+  brandGradientEnd: "#FFB48A",
   onBrand: "#26150C",
   /** White in both themes: the button on the coral hero, a marker's ring. */
   milk: "#FFFFFF",
