@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { type ConfigPlugin, withEntitlementsPlist } from "expo/config-plugins";
 
 // Expo reads this file without the bundler, so these repeat the palette. A test holds them to it.
 const brand = "#FF9470";
@@ -41,6 +42,8 @@ const config: ExpoConfig = {
     },
     // A restored backup would bring an old queue and shift to another phone.
     allowBackup: false,
+    // expo-task-manager delivers each fix through a persisted job, which requires this.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     // Libraries and the project template ask for these, and Milkshed uses none of them.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -98,4 +101,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** expo-notifications adds the push entitlement, but Milkshed raises local notifications only. */
+const withoutPushEntitlement: ConfigPlugin = (appConfig) =>
+  withEntitlementsPlist(appConfig, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
+export default withoutPushEntitlement(config);

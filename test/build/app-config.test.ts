@@ -91,6 +91,10 @@ describe("the phone build", () => {
     expect(plist().UIBackgroundModes).toContain("location");
   });
 
+  it("has no push entitlement", () => {
+    expect(config._internal.modResults.ios.entitlements).toEqual({});
+  });
+
   it("asks Android for nothing that it does not use", () => {
     const declared: { $: Record<string, string> }[] =
       manifest()["uses-permission"];
@@ -105,6 +109,7 @@ describe("the phone build", () => {
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_LOCATION",
       "INTERNET",
+      "RECEIVE_BOOT_COMPLETED",
       "VIBRATE",
     ]);
   });

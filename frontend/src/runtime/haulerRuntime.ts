@@ -53,5 +53,5 @@ export interface HaulerRuntime
   tracker: Tracker;
   messenger: Messenger;
   /** For the location task: sends what is waiting and fetches messages, but pulls the rest only once a minute. */
-  keepUp(): Promise<void>;
+  syncInBackground(): Promise<void>;
 }

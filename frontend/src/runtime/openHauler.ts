@@ -54,7 +54,7 @@ export async function openHauler(
     await Promise.all([sync.syncNow(), messenger.catchUp()]);
   }
 
-  async function keepUp(): Promise<void> {
+  async function syncInBackground(): Promise<void> {
     const due = Math.abs(services.now() - syncedAt) >= SYNC_EVERY - NEARLY_DUE;
     if (due || sync.queue.getState().items.some(({ refused }) => !refused))
       return syncNow();
@@ -81,7 +81,7 @@ export async function openHauler(
     tracker,
     messenger,
     syncNow,
-    keepUp,
+    syncInBackground,
     stop() {
       stopped = true;
       clearInterval(timer);

@@ -17,6 +17,8 @@ export interface Session {
   store: StoreApi<SessionState>;
   /** Looks for the cached session. It is safe to call again, and from the location task. */
   restore(): Promise<User | null>;
+  /** After `restore` has resolved, false if storage could not be read. */
+  isRestored(): boolean;
   signIn(email: string, password: string): Promise<void>;
   signOut(): Promise<void>;
   /** Runs a call with this user's token, refreshing once after a 401. It fails if they are no longer the one signed in. */

@@ -71,6 +71,7 @@ export function createSession(service: SignInService): Session {
       await restoring;
       return store.getState().user;
     },
+    isRestored: () => restoring !== undefined,
     async signIn(email, password) {
       become(await service.signIn(email, password));
     },

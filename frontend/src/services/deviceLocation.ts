@@ -29,26 +29,36 @@ export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   return { lat, lng, speed, accuracy, at: Math.round(timestamp) };
 }
 
+/** An approximate position is accurate to kilometres, so the tracker would discard every fix. */
+function isPrecise({
+  granted,
+  ios,
+  android,
+}: Location.LocationPermissionResponse): boolean {
+  return (
+    granted && ios?.accuracy !== "reduced" && android?.accuracy !== "coarse"
+  );
+}
+
 async function getPermission(): Promise<LocationPermission> {
   if (!(await Location.hasServicesEnabledAsync())) return "denied";
-  const { granted, status } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return status === "undetermined" ? "unasked" : "denied";
+  const foreground = await Location.getForegroundPermissionsAsync();
+  if (foreground.status === "undetermined") return "unasked";
+  if (!isPrecise(foreground)) return "denied";
   const background = await Location.getBackgroundPermissionsAsync();
   return background.granted ? "always" : "whileOpen";
 }
 
-async function askForNextStep(): Promise<unknown> {
+async function requestNextPermission(): Promise<unknown> {
   if (!(await Location.hasServicesEnabledAsync())) {
     return Platform.OS === "android"
       ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
       : Linking.openSettings();
   }
   const foreground = await Location.getForegroundPermissionsAsync();
-  if (!foreground.granted) {
-    return foreground.canAskAgain
-      ? Location.requestForegroundPermissionsAsync()
-      : Linking.openSettings();
-  }
+  if (!foreground.granted && foreground.canAskAgain)
+    return Location.requestForegroundPermissionsAsync();
+  if (!isPrecise(foreground)) return Linking.openSettings();
   const background = await Location.getBackgroundPermissionsAsync();
   return background.canAskAgain
     ? Location.requestBackgroundPermissionsAsync()
@@ -66,7 +76,7 @@ export const deviceLocation: LocationService = {
   getPermission,
 
   async requestPermission() {
-    await askForNextStep();
+    await requestNextPermission();
     return getPermission();
   },
 

@@ -18,6 +18,8 @@ export function createBackgroundWork(
 
   async function work(fixes: Fix[]): Promise<void> {
     const user = await runtime.session.restore();
+    // Storage is unreadable until the first unlock after a restart, and a shift may still be open.
+    if (!runtime.session.isRestored()) return;
     if (user?.role !== "hauler") return location.stop();
     const hauler = await runtime.hauler();
     if (!hauler) return;
@@ -28,7 +30,7 @@ export function createBackgroundWork(
     if (fixes.length > 0 && Math.abs(now - exchangedAt) < EXCHANGE_EVERY)
       return;
     exchangedAt = now;
-    await Promise.all([hauler.syncNow(), hauler.messenger.catchUp()]);
+    await hauler.syncInBackground();
   }
 
   return (fixes) =>
