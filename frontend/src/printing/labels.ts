@@ -60,8 +60,8 @@ const sheet = html`<style>
       monospace;
   }
   .square {
-    height: 100%;
-    max-height: 1.2in;
+    width: 0.95in;
+    height: 0.95in;
   }
   .bars {
     width: 100%;
