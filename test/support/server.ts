@@ -10,10 +10,18 @@ import { createScratchDatabase } from "../../dev/postgres";
 
 const random = () => randomBytes(16).toString("hex");
 
-/** The real server on a real port, with a database of its own. `options` go to `buildApp`. */
-export async function startServer({ mailer = undefined, ...options } = {}) {
+/**
+ * The real server on a real port, with a database of its own.
+ * `initialSql` runs before the migrations, and `options` go to `buildApp`.
+ */
+export async function startServer({
+  mailer = undefined,
+  initialSql = "",
+  ...options
+} = {}) {
   const database = await createScratchDatabase();
   const db = openDatabase(database.url);
+  if (initialSql) await db.$client.query(initialSql);
   await migrateDatabase(db);
 
   const mailbox: Mail[] = [];
