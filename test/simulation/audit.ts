@@ -1,4 +1,5 @@
 import { getChart } from "@milkshed/domain/endpoints/sync";
+import { auditPayroll } from "./audit-payroll";
 import type { Cab } from "./cab";
 import type { World } from "./world";
 
@@ -89,6 +90,7 @@ export async function* audit(world: World, cabs: Cab[]) {
 
   yield* auditPounds(world, received);
   for (const cab of cabs) yield* auditPhone(cab, stored);
+  yield* auditPayroll(world);
 }
 
 async function* auditPounds(world: World, received) {

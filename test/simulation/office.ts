@@ -1,3 +1,4 @@
+import { runExport } from "@milkshed/domain/endpoints/exports";
 import {
   dismissHeld,
   listHeld,
@@ -6,6 +7,7 @@ import {
 import { updateTank } from "@milkshed/domain/endpoints/masters";
 import { officeEndpoint } from "@milkshed/domain/endpoints/sync";
 import { revisionOf } from "../support/dairy";
+import { ALL_DATES } from "./audit-payroll";
 import type { Cab } from "./cab";
 import type { Chance } from "./chance";
 import { STEEPEST_CHART } from "./driver";
@@ -13,7 +15,7 @@ import type { World } from "./world";
 
 /** Returns a function that does one thing at the office while the trucks are out. */
 export function officeOf(world: World, cabs: Cab[], chance: Chance) {
-  const { dispatcher } = world.dairy;
+  const { admin, dispatcher } = world.dairy;
 
   /** A stored ticket on a load that a hauler may be changing at this moment. */
   function liveTicket() {
@@ -61,6 +63,15 @@ export function officeOf(world: World, cabs: Cab[], chance: Chance) {
         }));
       return answer?.status === 200;
     },
+    async "batches exported"() {
+      const tickets = await world.rows(
+        "select id from tickets where review_state = 'new' limit 100",
+      );
+      await dispatcher.request("POST", "/tickets/approve", {
+        ids: tickets.map(({ id }) => id),
+      });
+      return admin.call(runExport, { body: ALL_DATES });
+    },
     "charts replaced"() {
       const chart = [
         { reading: 0, lbs: 0 },
@@ -81,8 +92,8 @@ export function officeOf(world: World, cabs: Cab[], chance: Chance) {
     try {
       if (await acts[name]()) world.count(name);
     } catch (error) {
-      // Losing a race with a hauler is an ordinary refusal.
-      if (![409, 422].includes(error.status))
+      // 409 and 422 follow a lost race with a hauler, and 503 a terminated database connection.
+      if (![409, 422, 503].includes(error.status))
         world.problems.push(`${name}: ${error.message}`);
     }
   };

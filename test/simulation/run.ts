@@ -16,12 +16,13 @@ runCommand(async () => {
       shifts: { type: "string", default: "200" },
       phones: { type: "string", default: "8" },
       seed: { type: "string", default: String(randomInt(1e9)) },
+      "break-idempotency": { type: "boolean", default: false },
     },
   });
   const [shifts, phones] = [values.shifts, values.phones].map(Number);
   if (![shifts, phones].every((count) => Number.isInteger(count) && count > 0))
     throw new SetupError(
-      "Usage: npm run simulate -- [--shifts 200] [--phones 8] [--seed text]",
+      "Usage: npm run simulate -- [--shifts 200] [--phones 8] [--seed text] [--break-idempotency]",
     );
 
   console.log(
@@ -31,6 +32,7 @@ runCommand(async () => {
     shifts,
     phones,
     seed: values.seed,
+    breakIdempotency: values["break-idempotency"],
     onShift: (finished) =>
       finished % 100 === 0 &&
       console.error(`${plural(finished, "shift")} worked`),

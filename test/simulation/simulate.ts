@@ -1,5 +1,6 @@
 import { clearLink, type Link } from "../support/phone";
 import { audit } from "./audit";
+import { BREAK_IDEMPOTENCY_SQL } from "./break-idempotency";
 import { type Cab, createCab } from "./cab";
 import { chanceFrom } from "./chance";
 import { driverOf } from "./driver";
@@ -8,6 +9,7 @@ import { createWorld, type World } from "./world";
 
 const OFFICE_ACTS_PER_STEP = 0.3;
 const SHIFTS_PER_SERVER_RESTART = 8;
+const SHIFTS_PER_DATABASE_DISCONNECTION = 13;
 const SHIFTS_PER_CHANGE_OF_DRIVER = 11;
 
 interface Plan {
@@ -15,8 +17,10 @@ interface Plan {
   /** Fixes each actor's stream of choices. How their requests interleave is left to real timing. */
   seed: string;
   phones?: number;
-  /** Sits just before the server, to break it on purpose. */
+  /** Intercepts each request after the network's faults have been applied. */
   tamper?: Link;
+  /** Runs `BREAK_IDEMPOTENCY_SQL` first, to check that the audit can fail. */
+  breakIdempotency?: boolean;
   onShift?(finished: number): void;
 }
 
@@ -44,6 +48,8 @@ async function workShifts(
         const shift = ++started;
         if (shift % SHIFTS_PER_SERVER_RESTART === 0)
           meanwhile(world.restartServer);
+        if (shift % SHIFTS_PER_DATABASE_DISCONNECTION === 0)
+          meanwhile(world.terminateConnections);
         await workShift();
         if (shift % SHIFTS_PER_CHANGE_OF_DRIVER === 0) await cab.changeDriver();
         onShift?.(++finished);
@@ -70,6 +76,7 @@ export async function simulate(plan: Plan) {
   const world = await createWorld();
   const cabs: Cab[] = [];
   try {
+    if (plan.breakIdempotency) await world.rows(BREAK_IDEMPOTENCY_SQL);
     while (cabs.length < phones)
       cabs.push(await createCab(world, `${seed} truck ${cabs.length}`, tamper));
     await workShifts(world, cabs, plan);

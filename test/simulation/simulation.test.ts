@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import type { Link } from "../support/phone";
 import { simulate } from "./simulate";
@@ -20,6 +19,7 @@ test(
         "replies dropped",
         "app restarts",
         "server restarts",
+        "database disconnections",
         "expired tokens refreshed",
         "clock jumps",
         "changes of driver",
@@ -29,23 +29,19 @@ test(
 );
 
 test(
-  "the simulation catches a second copy of a delivery that is taken for a new one",
+  "the audit reports a resent delivery as doubled when idempotency is broken",
   { timeout },
   async () => {
-    const tamper: Link = async (call, send) => {
-      const reply = await send(call);
-      if (call.endpoint.path === "/sync/deliveries")
-        await send({
-          ...call,
-          input: { body: { ...call.input.body, id: randomUUID() } },
-        });
-      return reply;
+    const sendDeliveriesTwice: Link = async (call, send) => {
+      if (call.endpoint.path === "/sync/deliveries") await send(call);
+      return send(call);
     };
     const { problems } = await simulate({
       shifts: 3,
       phones: 1,
       seed: "broken",
-      tamper,
+      tamper: sendDeliveriesTwice,
+      breakIdempotency: true,
     });
     expect(problems).toContainEqual(
       expect.stringMatching(/^Doubled: the server has an extra delivery/),

@@ -47,6 +47,14 @@ export async function createWorld() {
       }
     },
 
+    /** Aborts the server's open transactions, as a PostgreSQL restart would. */
+    async terminateConnections() {
+      await server.db.$client.query(`
+        select pg_terminate_backend(pid, 5000) from pg_stat_activity
+        where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`);
+      count("database disconnections");
+    },
+
     async restartServer() {
       await running.close();
       running = await server.listen(Number(new URL(server.url).port));
