@@ -1,4 +1,5 @@
 import { and, eq, isNull, ne } from "drizzle-orm";
+import { groupBy } from "es-toolkit";
 import { among } from "../db/columns";
 import { nextStamp } from "../db/counters";
 import { transaction } from "../db/database";
@@ -32,15 +33,11 @@ export async function markRead(
       .returning({ id: messages.id, conversationId: messages.conversationId });
   });
 
-  for (const conversationId of new Set(
-    marked.map((row) => row.conversationId),
-  )) {
-    const inThread = marked.filter(
-      (row) => row.conversationId === conversationId,
-    );
+  const rowsByConversation = groupBy(marked, (row) => row.conversationId);
+  for (const [conversationId, rows] of Object.entries(rowsByConversation)) {
     publish(audienceOf(conversationId), {
       type: "message.read",
-      data: { ids: inThread.map((row) => row.id), conversationId, readAt },
+      data: { ids: rows.map((row) => row.id), conversationId, readAt },
     });
   }
 }

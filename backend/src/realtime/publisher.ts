@@ -25,7 +25,5 @@ export interface Realtime {
   publish: Publish;
   /** Closes those sockets on every API process. Call it after the commit. */
   closeSockets: (signOut: SignOut) => void;
-  /** Hears each `closeSockets` of any process, and null when some may have been missed. */
-  onSocketsClosed: (listener: (signOut: SignOut | null) => void) => void;
   onFrame: (type: keyof ClientEvents, handler: FrameHandler) => void;
 }

@@ -23,13 +23,11 @@ export async function startRealtime(
   const sockets = new Sockets();
   const notifier = createNotifier(db, app.log);
   const handlers = new Map<string, FrameHandler>();
-  const signOutListeners: ((signOut: SignOut | null) => void)[] = [];
   let signOuts = 0;
   let listening = false;
 
   function close(signOut: SignOut | null): void {
     signOuts++;
-    for (const listener of signOutListeners) listener(signOut);
     if (signOut) sockets.signOut(signOut);
     else sockets.closeAll();
   }
@@ -96,7 +94,6 @@ export async function startRealtime(
       close(signOut);
       notifier.send({ signOut });
     },
-    onSocketsClosed: (listener) => void signOutListeners.push(listener),
     onFrame: (type, handler) => void handlers.set(type, handler),
   };
 }

@@ -1,6 +1,6 @@
 import type { Message } from "@milkshed/domain/records/message";
 import { MAX_RECEIPTS_PER_CALL } from "@milkshed/domain/threads";
-import type { Sql } from "@/storage/localStore";
+import { IN_LIST, type Sql } from "@/storage/localStore";
 import { saveMessages } from "@/storage/messages";
 import { storedValue } from "@/storage/values";
 
@@ -10,8 +10,6 @@ export const bookmark = storedValue<{
   /** The position before which messages are only on the server, or 0 when none are. */
   floor: number;
 }>("thread");
-
-const LISTED = "id IN (SELECT value FROM json_each(?))";
 
 /** The last `count` messages, oldest first. */
 export async function newestMessages(
@@ -45,7 +43,7 @@ export async function saveChanges(
   const floor = (await bookmark.read(tx))?.floor ?? 0;
   const kept = messages.filter(({ position }) => position >= floor);
   const known = await tx.query<{ id: string }>(
-    `SELECT id FROM messages WHERE ${LISTED}`,
+    `SELECT id FROM messages WHERE id ${IN_LIST}`,
     [JSON.stringify(kept.map(({ id }) => id))],
   );
   await saveMessages(tx, kept);
@@ -61,7 +59,7 @@ export async function saveReceipts(
 ): Promise<void> {
   await sql.query(
     `UPDATE messages SET read_at = ?, receipt_pending = 1
-     WHERE read_at IS NULL AND sender_id <> ? AND ${LISTED}`,
+     WHERE read_at IS NULL AND sender_id <> ? AND id ${IN_LIST}`,
     [readAt, haulerId, JSON.stringify(ids)],
   );
 }
@@ -75,7 +73,8 @@ export async function unsentReceipts(sql: Sql): Promise<string[]> {
 }
 
 export async function settleReceipts(sql: Sql, ids: string[]): Promise<void> {
-  await sql.query(`UPDATE messages SET receipt_pending = 0 WHERE ${LISTED}`, [
-    JSON.stringify(ids),
-  ]);
+  await sql.query(
+    `UPDATE messages SET receipt_pending = 0 WHERE id ${IN_LIST}`,
+    [JSON.stringify(ids)],
+  );
 }
