@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import { getSnapshot } from "@milkshed/domain/endpoints/sync";
 import { plural } from "@milkshed/domain/format";
 import { formatDuration, SECOND } from "@milkshed/domain/time";
+import { NO_SIGNAL_AFTER } from "@milkshed/domain/tracking/fleet-status";
 import { latitude, longitude } from "@milkshed/domain/values";
 import Papa from "papaparse";
 import * as z from "zod";
@@ -87,6 +88,8 @@ runCommand(async () => {
   console.log(
     `${spareHauler.name} is driving ${plural(drive.length, "fix", "fixes")}, for ${formatDuration(duration)}. Watch the Live map.`,
   );
+  if (Date.now() - zero > NO_SIGNAL_AFTER)
+    console.log("Its early pings are backdated, so they show as No signal.");
 
   const pinger = createPinger(hauler);
   for (const { lat, lng, seconds, wait } of drive) {
