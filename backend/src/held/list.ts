@@ -11,6 +11,7 @@ import {
   inArray,
   notExists,
   type SQL,
+  sql,
 } from "drizzle-orm";
 import { alias, QueryBuilder } from "drizzle-orm/pg-core";
 import { among } from "../db/columns";
@@ -18,6 +19,7 @@ import type { Queryable } from "../db/database";
 import { users } from "../db/schema/accounts";
 import { plants, producers, tanks } from "../db/schema/masters";
 import { operations } from "../db/schema/operations";
+import { describeCause } from "./causes";
 import { ticketEntryOf } from "./hold";
 
 const MOST_LISTED = 1000;
@@ -67,15 +69,24 @@ export async function readHeld(
   condition?: SQL,
 ): Promise<HeldItem[]> {
   const origin = alias(operations, "origin");
+  const blocker = alias(operations, "blocker");
+  // A revision is listed in place of its record's earlier tries, so it waits for what the record waits for.
+  const blockerId = sql`case when ${inArray(operations.kind, revisableKinds)}
+    then ${origin.waitingOn} else ${operations.waitingOn} end`;
   const rows = await db
     .select({
       ...getTableColumns(operations),
+      waitingOn: blocker.id,
       authorName: users.name,
       origin: { kind: origin.kind, body: origin.body },
     })
     .from(operations)
     .innerJoin(users, eq(users.id, operations.authorId))
     .leftJoin(origin, eq(origin.id, operations.subjectId))
+    .leftJoin(
+      blocker,
+      and(eq(blocker.id, blockerId), eq(blocker.state, "held")),
+    )
     .where(and(awaitsOffice, condition))
     .orderBy(operations.arrival)
     .limit(MOST_LISTED);
@@ -128,8 +139,7 @@ export async function readHeld(
       ...row,
       subjectId: row.subjectId ?? row.id,
       summary: summaryOf(row.kind, operation),
-      code: row.code ?? "invalid",
-      message: row.message ?? "",
+      ...describeCause(row),
       reason: typedReason || null,
       ticket: ticket
         ? {
