@@ -8,7 +8,7 @@ import {
 } from "./table";
 
 /** The columns of one run of a chart. A chart made for printing has several side by side. */
-export interface ChartBlock {
+interface ChartBlock {
   reading: number;
   /** Where the 32nds have a column of their own. */
   parts?: number;

@@ -22,7 +22,7 @@ import {
   type TableRow,
 } from "./table";
 
-export const MAX_IMPORT_LINES = 20_000;
+const MAX_IMPORT_LINES = 20_000;
 
 export interface LineProblem {
   line: number;

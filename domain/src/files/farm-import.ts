@@ -15,7 +15,7 @@ export type TankFields = Pick<
   "name" | "barcode" | "stickUnit" | "maxLbs"
 >;
 
-export interface PlannedTank {
+interface PlannedTank {
   line: number;
   before: Tank | null;
   after: TankFields;
@@ -29,7 +29,7 @@ export interface PlannedFarm {
 }
 
 /** What the dairy has already. */
-export interface Existing {
+interface Existing {
   farms: readonly Farm[];
   /** The name of what carries each barcode, by `codeKey`. */
   labels: ReadonlyMap<string, string>;

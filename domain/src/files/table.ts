@@ -46,7 +46,7 @@ export function quoted(cell: string): string {
 }
 
 /** "Line 3", "Lines 3 and 4" or "Lines 1, 2, 3, 4, 5 and 20 more". */
-export function nameLines(rows: readonly { line: number }[]): string {
+function nameLines(rows: readonly { line: number }[]): string {
   const parts = rows.slice(0, 5).map(({ line }) => String(line));
   if (rows.length > parts.length)
     parts.push(`${formatNumber(rows.length - parts.length)} more`);

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-export interface EditConflict<Versioned> {
+interface EditConflict<Versioned> {
   /** The last version that the user acknowledged. A save is based on it, so the server refuses to overwrite an unseen change. */
   base: Versioned;
   hasConflict: boolean;

@@ -18,7 +18,7 @@ import { useCall } from "./useUser";
 
 declare module "@tanstack/react-query" {
   interface Register {
-    queryMeta: { topics: readonly Topic[] };
+    queryMeta: { topics: readonly Topic[]; isPaged?: boolean };
   }
 }
 
@@ -49,15 +49,21 @@ export interface Paged<Row, Reply = unknown> {
   /** Undefined until the first page has come. */
   rows: Row[] | undefined;
   first: Reply | undefined;
-  /** True while the rows are still those of the previous input. */
-  outdated: boolean;
   error: Error | null;
   refetch: () => unknown;
   loadMore?: () => void;
 }
 
-/** The same for a list whose query takes `after` and whose reply has `next`. */
-export function usePagedServerData<E extends PagedEndpoint, Row>(
+/** A row inserted between two requests shifts the pages, so that one row can be on both. */
+function dedupeById<Row extends { id: string }>(rows: Row[]): Row[] {
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+/** `useServerData` for a list whose query takes `after` and whose reply has `next`. */
+export function usePagedServerData<
+  E extends PagedEndpoint,
+  Row extends { id: string },
+>(
   endpoint: E,
   input: (InputOf<E> & { query: object }) | null,
   topics: readonly Topic[],
@@ -70,12 +76,15 @@ export function usePagedServerData<E extends PagedEndpoint, Row>(
     refetch,
     hasNextPage,
     fetchNextPage,
-    isFetching,
+    isFetchingNextPage,
+    isRefetching,
     isPlaceholderData,
   } = useInfiniteQuery({
     queryKey: [endpoint.path, input, "pages"],
-    queryFn: async ({ pageParam }) => {
-      if (!input) throw new Error("There is nothing to fetch yet.");
+    queryFn: async ({ pageParam, signal }) => {
+      // Unless `signal` is read, a cancelled refetch goes on to request every remaining page.
+      signal.throwIfAborted();
+      if (!input) throw new Error("input must not be null.");
       const query = { ...input.query, after: pageParam || undefined };
       const reply = await call(endpoint, { ...input, query });
       return {
@@ -87,27 +96,40 @@ export function usePagedServerData<E extends PagedEndpoint, Row>(
     initialPageParam: "",
     getNextPageParam: (page) => page.next,
     enabled: input !== null,
-    meta: { topics },
+    meta: { topics, isPaged: true },
     placeholderData: keepPreviousData,
   });
-  const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
-  const loadMore = useCallback(() => void fetchNextPage(), [fetchNextPage]);
+  const rows = useMemo(
+    () => data && dedupeById(data.pages.flatMap((page) => page.rows)),
+    [data],
+  );
+  // A refetch reads every page in sequence, so on a busy list the next page cannot wait for one to end.
+  // `fetchNextPage` cancels it, and it is restarted afterwards.
+  const loadMore = useCallback(async () => {
+    await fetchNextPage();
+    if (isRefetching) await refetch({ cancelRefetch: false });
+  }, [fetchNextPage, isRefetching, refetch]);
+  const canLoadMore =
+    hasNextPage && !isFetchingNextPage && !isPlaceholderData && !error;
 
   return {
     rows,
     first: data?.pages[0]?.reply,
-    outdated: isPlaceholderData,
     error,
     refetch,
-    loadMore: hasNextPage && !isFetching && !error ? loadMore : undefined,
+    loadMore: canLoadMore ? loadMore : undefined,
   };
+}
+
+function isPaged({ meta }: Query): boolean {
+  return meta?.isPaged ?? false;
 }
 
 export function isAbout(topics: readonly Topic[]): (query: Query) => boolean {
   return ({ meta }) => topics.some((topic) => meta?.topics.includes(topic));
 }
 
-/** For after a write: resolves once what is on screen about these topics is fresh. */
+/** Refetches the queries on `topics`. It resolves without waiting for paged lists, which take one request for each loaded page. */
 export function useRefresh(): (...topics: Topic[]) => Promise<void> {
   const client = useQueryClient();
   return useCallback(
@@ -115,7 +137,12 @@ export function useRefresh(): (...topics: Topic[]) => Promise<void> {
       const predicate = isAbout(topics);
       // A first fetch that is still under way may have read the data before it changed.
       await client.cancelQueries({ predicate });
-      await client.invalidateQueries({ predicate });
+      void client.invalidateQueries({
+        predicate: (query) => predicate(query) && isPaged(query),
+      });
+      await client.invalidateQueries({
+        predicate: (query) => predicate(query) && !isPaged(query),
+      });
     },
     [client],
   );

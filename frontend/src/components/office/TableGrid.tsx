@@ -1,8 +1,9 @@
-import { useEffect, useId, useState, type ReactElement } from "react";
+import { type ReactElement, useId } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { CheckBox } from "@/components/CheckBox";
-import { HEAD_HEIGHT, ROW_HEIGHT, type Column } from "./tableColumns";
+import { type Column, HEAD_HEIGHT, ROW_HEIGHT } from "./tableColumns";
 import { TableHead, TableRow } from "./TableRow";
+import { useLoadMore } from "./useLoadMore";
 import { useRowCursor } from "./useRowCursor";
 
 export interface TableGridProps<Row> {
@@ -23,6 +24,8 @@ export interface TableGridProps<Row> {
   onCheckedChange?: (keys: Set<string>) => void;
 }
 
+const FRAME_MS = 16;
+
 export function TableGrid<Row>({
   label,
   columns,
@@ -38,12 +41,12 @@ export function TableGrid<Row>({
 }: TableGridProps<Row>): ReactElement {
   const id = useId();
 
-  function tick(row: Row): void {
+  function toggleChecked(row: Row): void {
     const keys = new Set(checked);
     if (!keys.delete(rowKey(row))) keys.add(rowKey(row));
     onCheckedChange?.(keys);
   }
-  const ticked = checked
+  const checkedCount = checked
     ? rows.filter((row) => checked.has(rowKey(row))).length
     : 0;
   const { list, cursor, byKeyboard, pointAt, gridEvents } = useRowCursor({
@@ -51,14 +54,10 @@ export function TableGrid<Row>({
     rowKey,
     openKey,
     onOpen,
-    onTick: checked && tick,
+    onTick: checked && toggleChecked,
   });
 
-  // The list reports its end only once, which may be while the earlier pages are being refreshed.
-  const [endSeenAt, setEndSeenAt] = useState(0);
-  useEffect(() => {
-    if (endSeenAt === rows.length) loadMore?.();
-  }, [endSeenAt, rows.length, loadMore]);
+  const pagingProps = useLoadMore(rows.length, loadMore);
 
   return (
     <FlatList
@@ -78,10 +77,12 @@ export function TableGrid<Row>({
         offset: HEAD_HEIGHT + index * ROW_HEIGHT,
       })}
       initialNumToRender={16}
-      maxToRenderPerBatch={20}
+      // Small, frequent batches keep each render within a frame.
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={FRAME_MS}
+      scrollEventThrottle={FRAME_MS}
       windowSize={5}
-      onEndReached={() => setEndSeenAt(rows.length)}
-      onEndReachedThreshold={1}
+      {...pagingProps}
       stickyHeaderIndices={[0]}
       ListHeaderComponent={
         <TableHead
@@ -91,7 +92,9 @@ export function TableGrid<Row>({
               <CheckBox
                 label="Select all"
                 hideLabel
-                checked={ticked === rows.length || (ticked > 0 && "mixed")}
+                checked={
+                  checkedCount === rows.length || (checkedCount > 0 && "mixed")
+                }
                 onChange={(all) =>
                   onCheckedChange?.(new Set(all ? rows.map(rowKey) : []))
                 }
@@ -118,7 +121,7 @@ export function TableGrid<Row>({
                 hideLabel
                 tabIndex={-1}
                 checked={checked.has(rowKey(row))}
-                onChange={() => tick(row)}
+                onChange={() => toggleChecked(row)}
               />
             )
           }

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { Txt } from "@/components/Txt";
 import { themedStyles } from "@/hooks/useTheme";
 import {
-  cellStyle,
   CHECK_WIDTH,
   type Column,
+  getCellStyle,
   HEAD_HEIGHT,
   ROW_HEIGHT,
 } from "./tableColumns";
@@ -30,7 +30,11 @@ export function TableHead<Row>({
         </View>
       ) : null}
       {columns.map((column) => (
-        <View key={column.title} role="columnheader" style={cellStyle(column)}>
+        <View
+          key={column.title}
+          role="columnheader"
+          style={getCellStyle(column)}
+        >
           <Txt variant="tag" tone="soft" numberOfLines={1}>
             {column.title}
           </Txt>
@@ -54,6 +58,35 @@ interface TableRowProps<Row> extends TableHeadProps<Row> {
 
 // React Native's types lack this role, though a browser needs it inside a grid.
 const gridCell: object = { role: "gridcell" };
+
+function Cells<Row>({
+  row,
+  columns,
+  flagged,
+}: Pick<TableRowProps<Row>, "row" | "columns" | "flagged">): ReactNode {
+  return columns.map((column, columnIndex) => {
+    const content = column.cell(row);
+    return (
+      <View key={column.title} {...gridCell} style={getCellStyle(column)}>
+        {typeof content === "string" || typeof content === "number" ? (
+          <Txt numberOfLines={1} tabular={column.align === "right"}>
+            {content}
+          </Txt>
+        ) : (
+          content
+        )}
+        {flagged && columnIndex === 0 && (
+          <View role="img" aria-label="Flagged">
+            <Icon name="flag" size={16} tone="warn" />
+          </View>
+        )}
+      </View>
+    );
+  });
+}
+
+// The list renders every mounted row again each time that its window moves.
+const MemoizedCells = memo(Cells) as typeof Cells;
 
 export function TableRow<Row>({
   id,
@@ -90,25 +123,7 @@ export function TableRow<Row>({
           {checkBox}
         </View>
       ) : null}
-      {columns.map((column, columnIndex) => {
-        const content = column.cell(row);
-        return (
-          <View key={column.title} {...gridCell} style={cellStyle(column)}>
-            {typeof content === "string" || typeof content === "number" ? (
-              <Txt numberOfLines={1} tabular={column.align === "right"}>
-                {content}
-              </Txt>
-            ) : (
-              content
-            )}
-            {flagged && columnIndex === 0 && (
-              <View role="img" aria-label="Flagged">
-                <Icon name="flag" size={16} tone="warn" />
-              </View>
-            )}
-          </View>
-        );
-      })}
+      <MemoizedCells row={row} columns={columns} flagged={flagged} />
     </Touchable>
   );
 }

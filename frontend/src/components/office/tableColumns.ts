@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { space } from "@/constants/metrics";
 
 export interface Column<Row> {
@@ -40,20 +40,27 @@ export function fitColumns<Row>(
   return columns.filter((column) => kept.has(column));
 }
 
-export function cellStyle<Row>({
+export function getCellStyle<Row>({
   width,
-  grow = 0,
+  grow,
   align,
-}: Column<Row>): ViewStyle {
-  return {
-    flexBasis: width,
-    flexGrow: grow,
-    flexShrink: grow > 0 ? 1 : 0,
+}: Column<Row>): StyleProp<ViewStyle> {
+  return [
+    styles.cell,
+    align === "right" && styles.rightAligned,
+    grow !== undefined && styles.flexible,
+    { flexBasis: width, flexGrow: grow },
+  ];
+}
+
+const styles = StyleSheet.create({
+  cell: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: align === "right" ? "flex-end" : "flex-start",
     gap: space.xs,
     paddingHorizontal: 10,
     overflow: "hidden",
-  };
-}
+  },
+  rightAligned: { justifyContent: "flex-end" },
+  flexible: { flexShrink: 1 },
+});

@@ -31,5 +31,5 @@ function LateNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: 0, paddingHorizontal: space.xl },
+  notice: { marginTop: space.md, marginHorizontal: space.md },
 });

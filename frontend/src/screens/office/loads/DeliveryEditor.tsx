@@ -139,7 +139,7 @@ export function DeliveryEditor({
         <VarianceNotice
           ticketLbs={loadWeights.ticketLbs}
           scaleLbs={loadWeights.otherScaleLbs + delivery.netLbs}
-          advice="Check the scale slip, unless the rest went to another plant."
+          advice="Check the scale slip, and that no ticket or delivery is missing."
         />
       )}
       {task.kind === "edit" && (

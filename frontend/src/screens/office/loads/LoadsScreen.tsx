@@ -3,6 +3,7 @@ import { listRouteNames } from "@milkshed/domain/endpoints/routes";
 import { formatLbs, plural } from "@milkshed/domain/format";
 import { loadStatuses } from "@milkshed/domain/records/load";
 import { formatDay } from "@milkshed/domain/time";
+import { id as idSchema } from "@milkshed/domain/values";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
@@ -31,12 +32,9 @@ export function LoadsScreen(): ReactElement {
   const { date, today } = usePageDay();
   const { timeZone } = useDairy();
   const [keying, setKeying] = useState(false);
-  const {
-    route: routeId,
-    plant: plantId,
-    load: openId,
-    ticket: ticketId,
-  } = params;
+  const { load: openId, ticket: ticketId } = params;
+  const routeId = idSchema.safeParse(params.route).data;
+  const plantId = idSchema.safeParse(params.plant).data;
   const status = loadStatuses.find((each) => each === params.status);
 
   const paged = usePagedServerData(

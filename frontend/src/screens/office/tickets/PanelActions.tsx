@@ -5,7 +5,7 @@ import type { IconName } from "@/components/Icon";
 import { KeyHints } from "./KeyHints";
 import { useShortcuts } from "./useShortcuts";
 
-export interface PanelAction {
+interface PanelAction {
   /** Its first letter is its key. */
   label: string;
   /** The action with an icon is the main one. */

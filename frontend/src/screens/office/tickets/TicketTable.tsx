@@ -1,6 +1,6 @@
 import type { ListedTicket } from "@milkshed/domain/endpoints/review";
 import { dayOf } from "@milkshed/domain/time";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { DataTable } from "@/components/office/DataTable";
 import { useDairy } from "@/hooks/useDairy";
 import { useNow } from "@/hooks/useNow";
@@ -27,6 +27,11 @@ export function TicketTable({
   const today = dayOf(useNow(), dairy.timeZone);
   const row = useOpenRow("ticket", list.rows);
   const reviewing = view.tab === "new";
+  const withState = view.tab === "all";
+  const columns = useMemo(
+    () => ticketColumns(dairy, { today, withState }),
+    [dairy, today, withState],
+  );
 
   return (
     <>
@@ -34,11 +39,7 @@ export function TicketTable({
         {...list}
         key={view.tab}
         label="Tickets"
-        columns={ticketColumns(dairy, {
-          today,
-
-          withState: view.tab === "all",
-        })}
+        columns={columns}
         rowKey={({ id }) => id}
         rowLabel={({ producerName }) => producerName}
         empty={emptyStateOf(view)}

@@ -16,7 +16,7 @@ import { formatDuration, formatMoment, MINUTE } from "@milkshed/domain/time";
 import type { StickUnit } from "@milkshed/domain/units";
 import type { HistoryEntry } from "@/components/office/HistoryList";
 
-export interface Wording extends Dairy {
+interface Wording extends Dairy {
   stickUnit?: StickUnit;
   /** The names of producers, tanks and plants, by id. */
   names?: Record<string, string>;

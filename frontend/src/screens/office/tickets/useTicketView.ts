@@ -1,4 +1,5 @@
 import type { TicketFilter } from "@milkshed/domain/endpoints/review";
+import { day } from "@milkshed/domain/values";
 import type { DateRange } from "@/components/office/DateRangeButton";
 import { usePageParams } from "@/hooks/usePageParams";
 
@@ -27,7 +28,9 @@ export interface TicketView {
 /** The page's tab and filter, kept in the URL. */
 export function useTicketView(): TicketView {
   const [params, setParams] = usePageParams();
-  const { q, from, to, narrow } = params;
+  const { q, narrow } = params;
+  const from = day.safeParse(params.from).data;
+  const to = day.safeParse(params.to).data;
   const chosen = tabs.find((tab) => tab === params.tab) ?? "new";
   return {
     tab: q && !narrow && chosen !== "held" ? "all" : chosen,

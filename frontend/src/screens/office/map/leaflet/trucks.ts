@@ -11,7 +11,7 @@ import { type Palette, tones } from "@/constants/palette";
 import { fleetLooks, nameOf, shortCode } from "../fleetWords";
 import { above, iconOf, textElement } from "./parts";
 
-export type Placed = FleetHauler & Point;
+type Placed = FleetHauler & Point;
 
 /** With more in view than this, numbers cannot be read and would slow the map, so trucks are dots on a canvas. */
 const MOST_BADGES = 120;
@@ -44,6 +44,7 @@ export function createTruckLayer(
   >();
   let trucks: Placed[] = [];
   let selectedId: string | undefined;
+  let isMapMoving = false;
 
   const colorOf = ({ status }: Placed): string =>
     colors[tones[fleetLooks[status].tone].ink];
@@ -75,7 +76,7 @@ export function createTruckLayer(
     });
   }
 
-  function place(truck: Placed, crowded: boolean): void {
+  function drawTruck(truck: Placed, crowded: boolean): void {
     const selected = truck.shiftId === selectedId;
     const asDot = crowded && !selected;
     const look = [
@@ -100,7 +101,7 @@ export function createTruckLayer(
     drawn.set(truck.shiftId, { look, mark });
   }
 
-  function draw(): void {
+  function drawTrucks(): void {
     const view = map.getBounds().pad(0.25);
     const inView = trucks.filter(({ lat, lng }) => view.contains([lat, lng]));
     const kept = new Set(inView.map(({ shiftId }) => shiftId));
@@ -109,17 +110,27 @@ export function createTruckLayer(
       mark.remove();
       drawn.delete(shiftId);
     }
-    for (const truck of inView) place(truck, inView.length > MOST_BADGES);
+    for (const truck of inView) drawTruck(truck, inView.length > MOST_BADGES);
   }
 
-  map.on("moveend", draw);
+  // Repainting the canvas during a drag drops frames, so updates wait for its end.
+  const mapHandlers = {
+    movestart(): void {
+      isMapMoving = true;
+    },
+    moveend(): void {
+      isMapMoving = false;
+      drawTrucks();
+    },
+  };
+  map.on(mapHandlers);
   return {
     show(...shown) {
       [trucks, selectedId] = shown;
-      draw();
+      if (!isMapMoving) drawTrucks();
     },
     remove() {
-      map.off("moveend", draw);
+      map.off(mapHandlers);
       for (const { mark } of drawn.values()) mark.remove();
     },
   };

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { useServerData } from "@/hooks/useServerData";
 import { ServerError } from "@/services/server";
 
-export interface Chosen {
+interface Chosen {
   farm: Farm | null;
   tank: Tank | null;
   /** Works the pounds out by the tank's current chart, where the ticket used an older one. */

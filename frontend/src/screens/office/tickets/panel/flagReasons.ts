@@ -17,7 +17,7 @@ interface Reason {
   body?: string;
 }
 
-export function weightReason({
+function weightReason({
   tankLbs,
   tank,
 }: Pick<TicketDetail, "tankLbs" | "tank">): Partial<Reason> {
