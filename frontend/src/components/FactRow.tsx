@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
 import { useDensity } from "@/hooks/useDensity";
+import { useLargeText } from "@/hooks/useLargeText";
 
 interface FactRowProps {
   label: string;
@@ -13,19 +14,22 @@ interface FactRowProps {
 
 export function FactRow({ label, value, flush }: FactRowProps): ReactElement {
   const desk = useDensity() === "desk";
+  const stacked = useLargeText();
   return (
-    <View style={[styles.row, !flush && styles.padded]}>
+    <View
+      style={[stacked ? styles.stack : styles.row, !flush && styles.padded]}
+    >
       <Txt
         variant={desk ? "small" : "body"}
         tone={desk ? "soft" : "ink"}
-        style={styles.label}
+        style={!stacked && styles.label}
       >
         {label}
       </Txt>
       {typeof value === "string" || typeof value === "number" ? (
         <Txt
           variant={desk ? "label" : "strong"}
-          align="right"
+          align={stacked ? "left" : "right"}
           style={styles.value}
         >
           {value}
@@ -44,7 +48,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: space.lg,
   },
+  stack: { alignItems: "flex-start" },
   padded: { paddingVertical: space.md },
   label: { maxWidth: "60%" },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -22,7 +22,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
-import { fonts } from "@/constants/typography";
+import { fonts, LARGE_FONT_SCALE } from "@/constants/typography";
 import { themedStyles, usePalette } from "@/hooks/useTheme";
 
 export interface FieldProps
@@ -106,7 +106,7 @@ export function Field({
         secureTextEntry={secureTextEntry && !revealed}
         placeholderTextColor={colors.soft}
         cursorColor={colors.link}
-        maxFontSizeMultiplier={big ? 1.4 : 2}
+        maxFontSizeMultiplier={big ? LARGE_FONT_SCALE : 2}
         // Naming a return key also makes iOS put a Done or Next bar over a number pad, which has none.
         returnKeyType={input.multiline ? undefined : "done"}
         {...(secureTextEntry && literalText)}
@@ -130,7 +130,11 @@ export function Field({
       />
       {suffix ? (
         <View {...focusOnTap} style={styles.end}>
-          <Txt variant="small" tone="soft" maxFontSizeMultiplier={1.4}>
+          <Txt
+            variant="small"
+            tone="soft"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {suffix}
           </Txt>
         </View>

@@ -1,14 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
+import { useLargeText } from "@/hooks/useLargeText";
 import { themedStyles } from "@/hooks/useTheme";
 
 interface ListRowProps extends Omit<ViewProps, "children"> {
@@ -35,7 +31,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   // With large text there is no room beside the name, so what trails goes under it.
-  const stacked = useWindowDimensions().fontScale > 1.4;
+  const stacked = useLargeText();
   const look = [styles.row, !flush && styles.padded, style];
   const end =
     typeof trailing === "string" ? (

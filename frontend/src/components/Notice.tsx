@@ -6,6 +6,7 @@ import { Touchable } from "@/components/Touchable";
 import { Txt } from "@/components/Txt";
 import { radius, space } from "@/constants/metrics";
 import { tones, type Tone } from "@/constants/palette";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { usePalette } from "@/hooks/useTheme";
 
@@ -35,6 +36,22 @@ export function Notice({
   const { run } = useSingleFlight();
   const { ink, fill } = tones[tone];
   const look = [styles.notice, { backgroundColor: colors[fill] }];
+  const stacked = useLargeText();
+  const actionButton = action && !onPress && (
+    <Touchable
+      onPress={() => void run(action.onPress)}
+      style={[styles.action, !stacked && styles.inlineAction]}
+    >
+      <Txt
+        variant="callout"
+        tone={ink}
+        align={stacked ? "left" : "right"}
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </Txt>
+    </Touchable>
+  );
   const message = (
     <>
       <Icon name={icon ?? toneIcons[tone]} tone={ink} />
@@ -47,6 +64,7 @@ export function Notice({
             {body}
           </Txt>
         ) : null}
+        {stacked && actionButton}
       </View>
     </>
   );
@@ -65,21 +83,7 @@ export function Notice({
       ) : (
         <View style={look}>
           {message}
-          {action && (
-            <Touchable
-              onPress={() => void run(action.onPress)}
-              style={styles.action}
-            >
-              <Txt
-                variant="callout"
-                tone={ink}
-                align="right"
-                style={styles.actionLabel}
-              >
-                {action.label}
-              </Txt>
-            </Touchable>
-          )}
+          {!stacked && actionButton}
         </View>
       )}
     </View>
@@ -99,8 +103,8 @@ const styles = StyleSheet.create({
   action: {
     minHeight: 48,
     minWidth: 48,
-    maxWidth: "35%",
     justifyContent: "center",
   },
+  inlineAction: { maxWidth: "35%" },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 
 export interface ScreenHeaderProps {
   title: string;
@@ -34,7 +35,11 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {eyebrow ? (
-          <Txt variant="small" tone="soft">
+          <Txt
+            variant="small"
+            tone="soft"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {eyebrow}
           </Txt>
         ) : null}
@@ -42,7 +47,12 @@ export function ScreenHeader({
           {title}
         </Txt>
         {subtitle ? (
-          <Txt variant="small" tone="soft" numberOfLines={2}>
+          <Txt
+            variant="small"
+            tone="soft"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
             {subtitle}
           </Txt>
         ) : null}

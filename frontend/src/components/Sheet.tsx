@@ -172,7 +172,7 @@ const useStyles = themedStyles((p) =>
       alignItems: "center",
       gap: space.sm,
       paddingTop: space.lg,
-      paddingBottom: space.xs,
+      paddingBottom: space.sm,
       paddingLeft: space.gutter,
       paddingRight: space.md,
     },

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/palette";
-import { typeScale, type TextVariant } from "@/constants/typography";
+import {
+  LARGE_FONT_SCALE,
+  typeScale,
+  type TextVariant,
+} from "@/constants/typography";
 import { useDensity } from "@/hooks/useDensity";
-import { usePalette } from "@/hooks/useTheme";
+import { themedStyles } from "@/hooks/useTheme";
 
 export interface TxtProps extends TextProps {
   variant?: TextVariant;
@@ -28,19 +32,20 @@ export function Txt({
   style,
   ...text
 }: TxtProps): ReactElement {
-  const colors = usePalette();
-  const face = typeScale[useDensity()][variant];
+  const toneStyles = useToneStyles();
+  const face = variantStyles[useDensity()][variant];
   const level = headingLevels[variant];
   const isNumber = numberVariants.includes(variant);
   return (
     <Text
       {...(level && { role: "heading", "aria-level": level })}
       // Type that starts large grows less, as the system's own does, so that a weight stays on one line.
-      maxFontSizeMultiplier={level || isNumber ? 1.4 : 2}
+      maxFontSizeMultiplier={level || isNumber ? LARGE_FONT_SCALE : 2}
       {...text}
       style={[
         face,
-        { color: colors[tone], textAlign: align },
+        toneStyles[tone],
+        align && styles[align],
         (tabular ?? isNumber) && styles.tabular,
         style,
       ]}
@@ -48,6 +53,23 @@ export function Txt({
   );
 }
 
+// In a browser, StyleSheet styles compile to shared CSS classes. Plain objects are inlined on every node.
+const variantStyles = {
+  phone: StyleSheet.create(typeScale.phone),
+  desk: StyleSheet.create(typeScale.desk),
+};
+
+const useToneStyles = themedStyles(({ segments, ...colors }) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, { color }]),
+    ),
+  ),
+);
+
 const styles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

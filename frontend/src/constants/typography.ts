@@ -7,6 +7,9 @@ export const fonts = {
   heavy: "Inter_800ExtraBold",
 } as const;
 
+/** Above this system font scale, rows stack and text that starts large stops growing. */
+export const LARGE_FONT_SCALE = 1.4;
+
 function face(
   weight: keyof typeof fonts,
   fontSize: number,
