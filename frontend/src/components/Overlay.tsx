@@ -1,10 +1,4 @@
-import {
-  createContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { createContext, useEffect, useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import {
   OverlayWindow,

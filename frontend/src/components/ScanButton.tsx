@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { Keyboard } from "react-native";
 import { CodeReader } from "@/components/CodeReader";
 import { IconButton } from "@/components/IconButton";
 
@@ -34,10 +33,7 @@ export function ScanButton({
         icon="barcode-outline"
         label={label}
         disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          setReading(true);
-        }}
+        onPress={() => setReading(true)}
       />
       <CodeReader
         visible={reading}

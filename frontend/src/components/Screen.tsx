@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
@@ -92,7 +93,12 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.body, styles.fill, contentStyle]}>
+          <View
+            // An iPhone keyboard has no dismiss key, so an unhandled tap closes it, as in a ScrollView.
+            onStartShouldSetResponder={() => keyboardOpen}
+            onResponderRelease={() => Keyboard.dismiss()}
+            style={[styles.column, styles.body, styles.fill, contentStyle]}
+          >
             {children}
           </View>
         )}

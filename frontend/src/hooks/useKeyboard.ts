@@ -7,8 +7,8 @@ import {
   type ScrollViewProps,
 } from "react-native";
 
-/** Room kept around a focused field for its label above and its error below. */
-const fieldMargin = 40;
+/** Kept visible below a focused field, for its error and the next field or button. */
+const FIELD_BOTTOM_MARGIN = 96;
 
 function watchKeyboard(onChange: () => void): () => void {
   const subscriptions = [
@@ -43,10 +43,12 @@ export function useFormScroll(): ScrollViewProps & {
       ?.measureInWindow((_x, top, _width, height) => {
         TextInput.State.currentlyFocusedInput()?.measureInWindow(
           (_left, fieldTop, _fieldWidth, fieldHeight) => {
-            const hidden =
-              fieldTop + fieldHeight + fieldMargin - (top + height);
-            if (hidden > 0)
-              ref.current?.scrollTo({ y: offset.current + hidden });
+            const hiddenHeight =
+              fieldTop + fieldHeight + FIELD_BOTTOM_MARGIN - (top + height);
+            // In a short viewport the top of the field takes priority over the margin.
+            const scrollDistance = Math.min(hiddenHeight, fieldTop - top);
+            if (scrollDistance > 0)
+              ref.current?.scrollTo({ y: offset.current + scrollDistance });
           },
         );
       });

@@ -19,7 +19,12 @@ function LoadFailedScreen(): ReactElement {
 export function createLazyScreen<Props extends object>(
   loadScreen: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
-  return lazy(async () => ({
-    default: await loadScreen().catch(() => LoadFailedScreen),
-  }));
+  return lazy<ComponentType<Props>>(async () => {
+    try {
+      return { default: await loadScreen() };
+    } catch (error) {
+      console.error(error);
+      return { default: LoadFailedScreen };
+    }
+  });
 }

@@ -7,8 +7,7 @@ import { createTransportError } from "@/services/server";
 async function loadAppChunk(): Promise<typeof import("./appChunk")> {
   try {
     return await import("./appChunk");
-  } catch (error) {
-    console.error(error);
+  } catch {
     throw createTransportError("not_loaded");
   }
 }

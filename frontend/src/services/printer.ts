@@ -4,6 +4,9 @@ import { shareAsync } from "expo-sharing";
 
 export const canShare: boolean = true;
 
+/** In points. iOS takes its page margins from this option, and Android from the page's CSS. */
+const margins = { top: 40, right: 40, bottom: 40, left: 40 };
+
 /** iOS reports a print dialog that was closed without printing as an error. */
 function wasCancelled(error: unknown): boolean {
   return (
@@ -16,7 +19,7 @@ function wasCancelled(error: unknown): boolean {
 /** Opens the system's print dialog on a whole HTML page. */
 export async function printHtml(html: string): Promise<void> {
   try {
-    await printAsync({ html });
+    await printAsync({ html, margins });
   } catch (error) {
     if (!wasCancelled(error)) throw error;
   }
@@ -24,7 +27,7 @@ export async function printHtml(html: string): Promise<void> {
 
 /** Opens the share sheet on the page, as a PDF named after `title`. */
 export async function shareHtml(html: string, title: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html });
+  const { uri } = await printToFileAsync({ html, margins });
   const named = new File(Paths.cache, `${title.replace(/\W+/g, "-")}.pdf`);
   await new File(uri).move(named, { overwrite: true });
   await shareAsync(named.uri, {

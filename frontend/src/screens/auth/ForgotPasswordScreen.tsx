@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({
   return (
     <AuthFrame
       title="Forgot your password?"
-      subtitle="We’ll email you a code for choosing a new one."
+      subtitle="We’ll email you a code to reset it."
     >
       <FormField
         control={form.control}
