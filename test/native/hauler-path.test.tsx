@@ -36,7 +36,7 @@ const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function pickTruck(truckId: string) {
-  await sees("Pick a truck");
+  await screen.findByLabelText("Starting odometer");
   if (Platform.OS === "ios") await press(/^Truck/);
   fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", truckId);
   if (Platform.OS === "ios") await press("Done");

@@ -6,7 +6,7 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: join(module.path, "../.."),
   roots: ["test/native", "frontend/src"],
-  testMatch: ["<rootDir>/test/native/*.test.tsx"],
+  testMatch: ["<rootDir>/test/native/*.test.{ts,tsx}"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/frontend/src/$1" },
   setupFiles: [
     "react-native-gesture-handler/jestSetup",
