@@ -25,7 +25,7 @@ export async function createCab(world: World, seed: string, tamper: Link) {
   for (const { user } of haulers)
     await dairy.addRoute(seed, world.farms, { haulerId: user.id });
 
-  const phone = createPhone(server.url, { socket: true });
+  const phone = createPhone(server.url, { socket: true, fsync: false });
   await phone.signIn(haulers[0].login);
   await phone.database.exec(LOG_SAVES);
   phone.link = network.link;

@@ -59,9 +59,12 @@ const hardware = {
  * The app's real runtime with no screens: real HTTP, and a SQLite file that outlives each run of the app.
  * It has a live socket only when asked, so that nothing but a test sets its sync going.
  */
-export function createPhone(url: string, { socket = false } = {}) {
+export function createPhone(
+  url: string,
+  { socket = false, fsync = true } = {},
+) {
   if (socket) globalThis.WebSocket ??= PhoneSocket as never;
-  const folder = mkdtempSync(join(tmpdir(), "milkshed-phone-"));
+  const directory = mkdtempSync(join(tmpdir(), "milkshed-phone-"));
   const settings = new Map<string, string>();
   const watchers = new Set<(online: boolean) => void>();
   let end = nothing;
@@ -99,7 +102,7 @@ export function createPhone(url: string, { socket = false } = {}) {
 
     async dispose() {
       await end();
-      rmSync(folder, { recursive: true, force: true });
+      rmSync(directory, { recursive: true, force: true });
     },
   };
 
@@ -127,7 +130,7 @@ export function createPhone(url: string, { socket = false } = {}) {
 
   function launch() {
     let alive = true;
-    const file = openSqlite(join(folder, "milkshed.db"));
+    const file = openSqlite(join(directory, "milkshed.db"), { fsync });
     const watched = (run) => async (statement: string, values?: unknown) => {
       if (alive) await phone.onStatement(statement);
       return run(statement, values);
