@@ -119,3 +119,23 @@ test("a refused chart names its line, and the corrected file becomes the next ve
     /1,900 lbs.*Version 2In use/,
   );
 });
+
+test("jumping to the end of a long table loads its next page", async ({
+  dairy,
+  open,
+}) => {
+  const lines = Array.from(
+    { length: 110 },
+    (_line, index) => `${1001 + index},Farm ${index + 1},44.6,-90.1`,
+  );
+  const csv = ["Producer number,Name,Latitude,Longitude", ...lines].join("\n");
+  await dairy.admin.request("POST", "/producers/import", Buffer.from(csv));
+  const page = await open(dairy.dispatcher);
+  await openPortalPage(page, "Masters");
+  const grid = page.getByRole("grid", { name: "Producers" });
+  await expect(grid).toHaveAttribute("aria-rowcount", "-1");
+
+  await grid.press("End");
+
+  await expect(grid).toHaveAttribute("aria-rowcount", `${lines.length + 1}`);
+});

@@ -11,6 +11,17 @@ interface ConflictNoticeProps {
   onAcknowledge: () => void;
 }
 
+/** The notice can be in a sheet's footer, which does not scroll. */
+const MAX_SUMMARY_LENGTH = 240;
+
+function summarizeChanges(changes: readonly string[]): string {
+  if (changes.length === 0) return "";
+  const summary = `It now has ${changes.join(", ")}`;
+  return summary.length > MAX_SUMMARY_LENGTH
+    ? `${summary.slice(0, MAX_SUMMARY_LENGTH)}… `
+    : `${summary}. `;
+}
+
 /** Reports a change made to a record while its editor was open. */
 export function ConflictNotice({
   noun,
@@ -19,14 +30,12 @@ export function ConflictNotice({
   onAcknowledge,
 }: ConflictNoticeProps): ReactElement {
   const changes = currentFacts.filter((fact) => !baseFacts.includes(fact));
-  const summary =
-    changes.length > 0 ? `It now has ${changes.join(", ")}. ` : "";
   return (
     <Notice
       tone="warn"
       icon="git-compare-outline"
       title={`This ${noun} changed while you were editing`}
-      body={`${summary}Keep what you typed and save it, or cancel to leave the ${noun} as it is.`}
+      body={`${summarizeChanges(changes)}Keep what you typed and save it, or cancel to leave the ${noun} as it is.`}
       action={{ label: "Keep mine", onPress: onAcknowledge }}
       style={styles.notice}
     />
