@@ -206,7 +206,10 @@ test("a shift with no route asks about an odd odometer, and a cancelled load kee
   const screen = onScreen(phone);
 
   await button(phone, "Start shift").click();
-  await typeScan(phone, "Scan truck", "NOPE");
+  await button(phone, "Scan truck").click();
+  await textbox(phone, "Type the code").fill("NOPE");
+  await expectAccessible(phone);
+  await button(phone, "Use code").click();
   await expect(screen).toContainText("No truck in use has the code NOPE");
   await typeScan(phone, "Scan truck", dairy.truck.barcode);
   await textbox(phone, "Starting odometer").fill("11,000");

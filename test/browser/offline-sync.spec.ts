@@ -1,7 +1,7 @@
 import { listHeld } from "@milkshed/domain/endpoints/held";
 import { getSnapshot } from "@milkshed/domain/endpoints/sync";
 import type { Page } from "@playwright/test";
-import { expect, expectAccessible, test } from "./fixtures";
+import { expect, expectAccessible, signInAs, test } from "./fixtures";
 import {
   button,
   onScreen,
@@ -152,4 +152,19 @@ test("a stop that syncs before its farm opens once the farm arrives", async ({
   await dairy.addTruck();
   await expect(textbox(phone, "Stick reading")).toBeVisible();
   await expect(onScreen(phone)).toContainText("Alder Farm");
+});
+
+test("a new phone whose first pull fails says so, and can retry", async ({
+  dairy,
+  open,
+}) => {
+  const phone = await open(null);
+  await phone.context().route("**/sync/snapshot", (route) => route.abort());
+  await signInAs(phone, dairy.hauler.login);
+  await expect(onScreen(phone)).toContainText("Waiting for the office");
+  await expectAccessible(phone);
+
+  await phone.context().unrouteAll();
+  await button(phone, "Try again").click();
+  await expect(button(phone, "Start shift")).toBeVisible();
 });

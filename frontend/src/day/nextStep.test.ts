@@ -17,6 +17,8 @@ const underway = [
 ];
 const finished = [aRoute("North", [pickedUpStop("a"), skippedStop("b")])];
 const holding = (lbs: number) => aLoad([aTicket("a", lbs)]);
+const northLoad = aLoad([aTicket("a", 100, { routeId: "North" })]);
+const southRoute = aRoute("South", [pendingStop("c", 100)]);
 
 it.each<[string, NextStep["kind"], Partial<HaulView>]>([
   ["off shift", "startShift", { shift: null, routes: underway }],
@@ -45,6 +47,19 @@ it.each<[string, NextStep["kind"], Partial<HaulView>]>([
     "after the last stop with every ticket voided",
     "cancelEmptyLoad",
     { routes: finished, load: aLoad([]) },
+  ],
+  [
+    "before a route to another plant",
+    "deliver",
+    {
+      routes: [...finished, { ...southRoute, plantId: "other" }],
+      load: northLoad,
+    },
+  ],
+  [
+    "before a route to the same plant",
+    "pickUp",
+    { routes: [...finished, southRoute], load: northLoad },
   ],
   ["after the last delivery", "endShift", { routes: finished }],
   ["with no route", "pickUpAnywhere", {}],

@@ -1,6 +1,7 @@
 import type { Point } from "@milkshed/domain/geo";
 import { roomFor } from "@milkshed/domain/loads";
 import type { LoadView, RouteView, StopView } from "@/sync/views";
+import { standing } from "./loads";
 import { type Day, nextStop, routesInTurn, workedAt } from "./routes";
 
 export interface RouteStop {
@@ -30,6 +31,19 @@ export function nextRouteStop(
   return stop && route ? { route, stop } : null;
 }
 
+/** Whether the route of the load's newest ticket is done and `nextRoute` goes to a different plant. */
+function isPlantChanging(
+  day: Day,
+  load: LoadView,
+  nextRoute: RouteView,
+): boolean {
+  const routeId = standing(load.tickets).at(-1)?.routeId;
+  const route = day.routes.find(({ id }) => id === routeId);
+  if (route?.status !== "done" || !route.plantId || !nextRoute.plantId)
+    return false;
+  return route.plantId !== nextRoute.plantId;
+}
+
 /** The one thing that the hauler should do now. */
 export function nextStep(day: Day, next: RouteStop | null): NextStep {
   const { shift, load } = day;
@@ -37,6 +51,9 @@ export function nextStep(day: Day, next: RouteStop | null): NextStep {
   if (load?.status === "delivering") return { kind: "finishDelivery", load };
 
   const laden = load && load.totalLbs > 0 ? load : null;
+  if (laden && next && isPlantChanging(day, laden, next.route))
+    return { kind: "deliver", load: laden };
+
   const tooFull =
     laden !== null && roomFor(laden) < (next?.stop.expectedLbs ?? 1);
   if (next)

@@ -2,7 +2,7 @@ import { formatLbs } from "@milkshed/domain/format";
 import type { Plant } from "@milkshed/domain/records/masters";
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { DateField } from "@/components/DateField";
 import { FactRow } from "@/components/FactRow";
 import { FormField } from "@/components/FormField";
@@ -21,6 +21,9 @@ interface DeliveryFieldsProps {
   scan?: boolean;
 }
 
+/** Fits a six-digit weight and its unit at the default font scale. */
+const MIN_FIELD_WIDTH = 150;
+
 const weighings = [
   { value: "net", label: "Net" },
   { value: "grossAndTare", label: "Gross and tare" },
@@ -33,11 +36,13 @@ export function DeliveryFields({
   scan = false,
 }: DeliveryFieldsProps): ReactElement {
   const { control } = form;
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   const options = plants
     .filter(({ id, active }) => active || id === text.plantId)
     .map(({ id, name, barcode }) => ({ value: id, label: name, barcode }));
 
-  const weightField = (
+  const renderWeightField = (
     name: "net" | "gross" | "tare",
     label: string,
   ): ReactElement => (
@@ -53,7 +58,7 @@ export function DeliveryFields({
       returnKeyType={name === "gross" ? "next" : "done"}
       onSubmitEditing={() => name === "gross" && form.setFocus("tare")}
       onBlur={() => text[name] && void form.trigger(name)}
-      style={styles.share}
+      style={fieldStyle}
     />
   );
 
@@ -88,10 +93,10 @@ export function DeliveryFields({
       />
       <View style={styles.row}>
         {text.weighing === "net"
-          ? weightField("net", "Scale weight")
+          ? renderWeightField("net", "Scale weight")
           : [
-              weightField("gross", "Gross weight"),
-              weightField("tare", "Tare weight"),
+              renderWeightField("gross", "Gross weight"),
+              renderWeightField("tare", "Tare weight"),
             ]}
       </View>
       {text.weighing === "grossAndTare" && netLbs !== null && (
@@ -108,7 +113,7 @@ export function DeliveryFields({
                 value={field.value ?? ""}
                 onChange={field.onChange}
                 error={fieldState.error?.message}
-                style={styles.share}
+                style={fieldStyle}
               />
             )}
           />
@@ -123,7 +128,7 @@ export function DeliveryFields({
               onChange={field.onChange}
               hint={text.day === null ? dayLabel : undefined}
               error={fieldState.error?.message}
-              style={styles.share}
+              style={fieldStyle}
             />
           )}
         />
@@ -134,5 +139,5 @@ export function DeliveryFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  share: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

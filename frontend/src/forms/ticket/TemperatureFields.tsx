@@ -66,7 +66,7 @@ export function TemperatureFields({
         accessibilityHint={shown.message ?? `In °${unit}`}
         onBlur={shown.onBlur}
         onChangeText={() => {
-          form.setValue("exactTempC", null);
+          if (exactTempC !== null) form.setValue("exactTempC", null);
           shown.onChangeText();
         }}
         onSubmitEditing={() => form.setFocus(issues.note ? "note" : "sample")}

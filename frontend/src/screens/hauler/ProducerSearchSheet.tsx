@@ -1,26 +1,21 @@
-import { formatDistance } from "@milkshed/domain/format";
-import { metresBetween } from "@milkshed/domain/geo";
 import type { Producer } from "@milkshed/domain/records/masters";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { EmptyState } from "@/components/EmptyState";
+import { useWindowDimensions, View } from "react-native";
 import { ErrorState } from "@/components/ErrorState";
 import { Field } from "@/components/Field";
-import { IconChip } from "@/components/IconChip";
-import { ListRow } from "@/components/ListRow";
 import { LoadingState } from "@/components/LoadingState";
 import { Notice } from "@/components/Notice";
 import { Sheet } from "@/components/Sheet";
-import { useDairy } from "@/hooks/useDairy";
-import { useHauler } from "@/hooks/useHauler";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
-import { dotted } from "./dotted";
+import { ProducerResults } from "./ProducerResults";
 import { useProducerSearch } from "./useProducerSearch";
+
+/** Keeps the sheet at full height, so that the field does not move as the list shortens. */
+const RESULTS_HEIGHT_RATIO = 0.8;
 
 interface ProducerSearchSheetProps {
   visible: boolean;
   title?: string;
-  subtitle?: string;
   /** The caller hides the sheet when this succeeds. If it throws, the sheet shows the error's message. */
   onPick: (producer: Producer) => unknown;
   onClose: () => void;
@@ -33,23 +28,22 @@ export function ProducerSearchSheet({
 }: ProducerSearchSheetProps): ReactElement {
   return (
     <Sheet title={title} {...sheet}>
-      <Search onPick={onPick} />
+      <ProducerSearch onPick={onPick} />
     </Sheet>
   );
 }
 
-function Search({
+function ProducerSearch({
   onPick,
 }: Pick<ProducerSearchSheetProps, "onPick">): ReactElement {
-  const { found, search } = useProducerSearch();
-  const { distanceUnit } = useDairy();
-  const position = useHauler().tracker.position();
-  const [failure, setFailure] = useState<string | null>(null);
-  const { run } = useSingleFlight(setFailure);
-  const [text, setText] = useState("");
+  const { result, searchProducers, searchNow } = useProducerSearch();
+  const { height } = useWindowDimensions();
+  const [pickError, setPickError] = useState<string | null>(null);
+  const { run } = useSingleFlight(setPickError);
 
   return (
     <>
+      {/* Uncontrolled, so that a keystroke does not re-render the results. */}
       <Field
         label="Name or producer number"
         icon="search"
@@ -58,52 +52,30 @@ function Search({
         autoCapitalize="none"
         returnKeyType="search"
         maxLength={120}
-        value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          search(typed);
-        }}
+        onChangeText={searchProducers}
       />
-      {failure ? <Notice tone="danger" title={failure} /> : null}
-      <View style={styles.results}>
-        {found === null ? (
-          <LoadingState label="Looking up producers" />
-        ) : found === "failed" ? (
-          <ErrorState
-            title="The search didn’t work"
-            body="This phone’s list of producers could not be read."
-            onRetry={() => search(text)}
-          />
-        ) : found.length === 0 ? (
-          <EmptyState
-            icon="search"
-            title="No producer found"
-            body="Try part of the name, or the number. The office adds new farms."
-          />
-        ) : (
-          found.map((producer) => (
-            <ListRow
-              key={producer.id}
-              title={producer.name}
-              subtitle={dotted(
-                `No. ${producer.producerNo}`,
-                position &&
-                  formatDistance(
-                    metresBetween(position, producer),
-                    distanceUnit,
-                  ),
-              )}
-              leading={<IconChip icon="home-outline" />}
-              onPress={() => void run(() => onPick(producer))}
+      {pickError ? <Notice tone="danger" title={pickError} /> : null}
+      <View style={{ minHeight: height * RESULTS_HEIGHT_RATIO }}>
+        {/* Does not grow, so that an empty state stays above the keyboard. */}
+        <View>
+          {result === "loading" && (
+            <LoadingState label="Looking up producers" />
+          )}
+          {result === "failed" && (
+            <ErrorState
+              title="The search didn’t work"
+              body="This phone’s list of producers could not be read."
+              onRetry={searchNow}
             />
-          ))
-        )}
+          )}
+          {Array.isArray(result) && (
+            <ProducerResults
+              producers={result}
+              onPick={(producer) => void run(() => onPick(producer))}
+            />
+          )}
+        </View>
       </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the field from jumping down the screen as the list shortens.
-  results: { minHeight: 320 },
-});

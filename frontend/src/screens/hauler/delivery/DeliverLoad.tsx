@@ -12,6 +12,7 @@ import { isShortDelivery, standing } from "@/day/loads";
 import { plantName } from "@/day/names";
 import { DeliveryFields } from "@/forms/delivery/DeliveryFields";
 import { useHaul, useHauler } from "@/hooks/useHauler";
+import { useLargeText } from "@/hooks/useLargeText";
 import { showToast } from "@/stores/toast";
 import type { LoadView } from "@/sync/views";
 import { dotted } from "../dotted";
@@ -60,6 +61,8 @@ function PartForm({
   const [shortDelivery, setShortDelivery] = useState<{
     entry: DeliveryEntry | null;
   } | null>(null);
+  // With large text, the difference in the footer would cover the weight field.
+  const hasLargeText = useLargeText();
   const savedPartCount = standing(load.deliveries).length;
 
   function getScaleTotal(entry: DeliveryEntry | null): number {
@@ -106,6 +109,7 @@ function PartForm({
       : part.form.handleSubmit(requestClose)();
   }
 
+  const difference = <Difference load={load} typedLbs={part.netLbs} />;
   return (
     <Screen
       title="Delivery"
@@ -116,7 +120,7 @@ function PartForm({
       onBack={navigation.goBack}
       footer={
         <>
-          <Difference load={load} typedLbs={part.netLbs} />
+          {!hasLargeText && difference}
           <ConfirmSlider onConfirm={confirmDelivery} />
         </>
       }
@@ -130,6 +134,7 @@ function PartForm({
           plantLabel={plantLabels[savedPartCount] ?? "Next plant"}
         />
       </Panel>
+      {hasLargeText && difference}
       <ActionButton
         compact
         variant="outline"

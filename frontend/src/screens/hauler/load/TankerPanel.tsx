@@ -22,7 +22,7 @@ export function TankerPanel({ load }: { load: LoadView }): ReactElement {
             from {plural(shares.size, "producer")}
           </Txt>
         </View>
-        <View accessible>
+        <View accessible style={styles.rightFigure}>
           <Txt variant="stat" align="right">
             {formatNumber(open ? roomFor(load) : scaleTotal(load.deliveries))}
           </Txt>
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: space.sm,
   },
+  rightFigure: { marginLeft: "auto" },
 });

@@ -85,10 +85,10 @@ export function PickupForm({
       {...header}
       footer={
         <>
-          {saver.failure ? (
+          {saver.saveError ? (
             <Notice
               tone="danger"
-              title={saver.failure}
+              title={saver.saveError}
               body="Your entries are still here."
             />
           ) : null}
@@ -102,8 +102,7 @@ export function PickupForm({
                 ? "Resubmit ticket"
                 : "Save ticket"
             }
-            busy={saver.saving}
-            onPress={saver.save}
+            onPress={saver.saveTicket}
           />
         </>
       }
@@ -171,8 +170,8 @@ export function PickupForm({
       )}
       <DoubtSheet
         doubts={saver.doubts}
-        onSave={saver.saveAnyway}
-        onClose={saver.dropDoubts}
+        onSave={saver.confirmDoubts}
+        onClose={saver.dismissDoubts}
       />
     </Screen>
   );

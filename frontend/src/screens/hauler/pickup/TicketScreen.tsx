@@ -113,7 +113,6 @@ function SavedTicketScreen({ saved }: { saved: SavedTicket }): ReactElement {
           tone="ok"
           title="Saved on this phone"
           body="This farm has another tank."
-          action={{ label: "Leave it", onPress: navigation.goBack }}
         />
       )}
       {ticket.voided && (

@@ -1,22 +1,18 @@
 import type { Ticket } from "@milkshed/domain/records/ticket";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import {
-  isBlank,
-  type Measured,
-  type TicketText,
-} from "@/forms/ticket/ticketText";
+import type { Measured } from "@/forms/ticket/ticketText";
 import type { SampleCheck } from "@/forms/ticket/useSampleCheck";
 import type { TicketForm } from "@/forms/ticket/useTicketForm";
 import { useHauler } from "@/hooks/useHauler";
 import { useRuntime } from "@/hooks/useRuntime";
-import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { type Doubt, doubtsAbout } from "./doubts";
 import type { ReadyPickup } from "./openPickup";
-import { draftKey, type PickupDraft } from "./pickupDraft";
+import { draftKey } from "./pickupDraft";
 import { pickupOperations } from "./pickupOperations";
+import { useDraftAutosave } from "./useDraftAutosave";
 
-interface Parts {
+interface SavePickupOptions {
   pickup: ReadyPickup;
   routeId: string | null;
   form: TicketForm;
@@ -25,80 +21,50 @@ interface Parts {
 }
 
 interface SavePickup {
-  save: () => void;
-  saving: boolean;
-  /** Why the last try was not stored. */
-  failure: string | null;
-  /** What Save wants a second look at. `saveAnyway` or `dropDoubts` answers. */
+  saveTicket: () => Promise<void>;
+  /** The error message of the last failed attempt. */
+  saveError: string | null;
+  /** Warnings that hold up the save until `confirmDoubts` or `dismissDoubts` is called. */
   doubts: Doubt[];
-  saveAnyway: () => void;
-  dropDoubts: () => void;
+  confirmDoubts: () => Promise<void>;
+  dismissDoubts: () => void;
 }
 
-/** Keeps the form as a draft while it is typed, and records it once on Save. It never waits on the network or on GPS. */
+/** Validates the form and records it once. It never waits on the network or on GPS. */
 export function useSavePickup({
   pickup,
   routeId,
   form,
   sampleCheck,
   onSaved,
-}: Parts): SavePickup {
+}: SavePickupOptions): SavePickup {
   const hauler = useHauler();
-  const runtime = useRuntime();
+  const { services } = useRuntime();
+  const { stopAutosave } = useDraftAutosave(pickup, form);
   const { id, producer, tank, chart, before } = pickup;
-  const key = draftKey(producer.id, before?.id);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [saveError, setSaveError] = useState<string | null>(null);
   const [doubts, setDoubts] = useState<Doubt[]>([]);
-  const { running, run } = useSingleFlight(setFailure);
-  const answered = useRef(new Set<string>());
-  const saved = useRef(false);
+  const confirmedTitles = useRef(new Set<string>());
+  // A ref, because state would re-render the whole form before the write starts.
+  const status = useRef<"editing" | "saving" | "saved">("editing");
 
-  const keepDraft = useEffectEvent((text: TicketText): void => {
-    const scope = before?.version ?? hauler.haul.getState().shift?.id;
-    if (saved.current || !scope) return;
-    const draft: PickupDraft = {
-      id,
-      scope,
-      typedAt: runtime.services.now(),
-      tankId: tank.id,
-      text,
-    };
-    const kept = isBlank(text)
-      ? hauler.drafts.discard(key)
-      : hauler.drafts.write(key, draft);
-    kept.catch((error) => runtime.report("draft", error));
-  });
+  function findUnconfirmedDoubts(reading: number, at: string): Doubt[] {
+    const candidate = { tank, chart: chart.rows, reading, before, at };
+    return doubtsAbout(hauler.haul.getState(), candidate).filter(
+      ({ title }) => !confirmedTitles.current.has(title),
+    );
+  }
 
-  // Entries that came along from another tank are not in this one's draft yet.
-  const { moved } = pickup;
-  useEffect(() => {
-    if (moved) keepDraft(form.getValues());
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ values, name }) => name && keepDraft(values),
-    });
-  }, [form, moved]);
-
-  async function record(measured: Measured): Promise<void> {
-    // A store that cannot be read goes on to the write, whose failure has words for the hauler.
-    const sampleOn = await sampleCheck
+  async function recordTicket(measured: Measured): Promise<void> {
+    // A failed read falls through to the write, whose error has a message for the hauler.
+    const sampleConflict = await sampleCheck
       .check(measured.sampleBarcode ?? "")
       .catch(() => null);
-    if (saved.current || sampleOn) return;
+    if (sampleConflict) return;
     Keyboard.dismiss();
-    const haul = hauler.haul.getState();
-    const at = new Date(runtime.services.now()).toISOString();
-    const found = doubtsAbout(haul, {
-      tank,
-      chart: chart.rows,
-      reading: measured.reading,
-      before,
-      at,
-    });
-    const unanswered = found.filter(
-      ({ title }) => !answered.current.has(title),
-    );
-    if (unanswered.length > 0) return setDoubts(unanswered);
+    const at = new Date(services.now()).toISOString();
+    const unconfirmedDoubts = findUnconfirmedDoubts(measured.reading, at);
+    if (unconfirmedDoubts.length > 0) return setDoubts(unconfirmedDoubts);
 
     const entry = {
       ...measured,
@@ -106,38 +72,46 @@ export function useSavePickup({
       tankId: tank.id,
       chartId: chart.id,
     };
-    const position = hauler.tracker.position();
-    await hauler.record(
-      pickupOperations(pickup, entry, {
-        haul,
-        routeId,
-        position,
-        at,
-        newId: hauler.newId,
-      }),
-      key,
-    );
-    saved.current = true;
+    const operations = pickupOperations(pickup, entry, {
+      haul: hauler.haul.getState(),
+      routeId,
+      position: hauler.tracker.position(),
+      at,
+      newId: hauler.newId,
+    });
+    await hauler.record(operations, draftKey(producer.id, before?.id));
+    status.current = "saved";
+    stopAutosave();
     onSaved({ id: before?.id ?? id, lbs: measured.lbs });
   }
 
-  function save(): void {
-    setFailure(null);
-    void run(form.handleSubmit(record));
+  async function submitForm(): Promise<void> {
+    setSaveError(null);
+    try {
+      await form.handleSubmit(recordTicket)();
+    } catch (error) {
+      setSaveError(error instanceof Error ? error.message : "Try again.");
+    }
   }
 
-  function saveAnyway(): void {
-    doubts.forEach(({ title }) => answered.current.add(title));
+  async function saveTicket(): Promise<void> {
+    if (status.current !== "editing") return;
+    status.current = "saving";
+    await submitForm();
+    if (status.current === "saving") status.current = "editing";
+  }
+
+  function confirmDoubts(): Promise<void> {
+    for (const { title } of doubts) confirmedTitles.current.add(title);
     setDoubts([]);
-    save();
+    return saveTicket();
   }
 
   return {
-    save,
-    saving: running,
-    failure,
+    saveTicket,
+    saveError,
     doubts,
-    saveAnyway,
-    dropDoubts: () => setDoubts([]),
+    confirmDoubts,
+    dismissDoubts: () => setDoubts([]),
   };
 }

@@ -13,7 +13,7 @@ import { refusals } from "@milkshed/domain/refusals";
 import { isRepeatPickup } from "@milkshed/domain/ticket-flags";
 import type { SavedTicket } from "@/day/loads";
 import { routesInTurn } from "@/day/routes";
-import type { HaulView, LoadView, RouteView, StopView } from "@/sync/views";
+import type { HaulView, RouteView, StopView } from "@/sync/views";
 
 /** Where a ticket is being written. Each part is missing until it has been chosen. */
 export interface Place {

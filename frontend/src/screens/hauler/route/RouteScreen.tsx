@@ -57,10 +57,10 @@ export function RouteScreen({
         )
       }
       trailing={route && <StatusPill {...routeLooks[route.status]} />}
-      banner={<SyncBanner />}
       footer={!haul.shift && <StartShiftButton />}
       onRefresh={() => hauler.syncNow()}
     >
+      <SyncBanner />
       {choices.length > 1 && (
         <HorizontalScroll>
           {choices.map((choice) => (

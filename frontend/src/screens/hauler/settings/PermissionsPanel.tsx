@@ -35,7 +35,10 @@ const locationRows: Record<
     off: "Choose “Always”, so that the office sees the truck with the screen off.",
   },
   unasked: { status: "unasked" },
-  denied: { status: "denied" },
+  denied: {
+    status: "denied",
+    off: "Allow precise location, or tickets save without a position and are flagged.",
+  },
 };
 
 export function PermissionsPanel(): ReactElement {

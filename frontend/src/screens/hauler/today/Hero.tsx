@@ -1,4 +1,5 @@
 import { formatTime } from "@milkshed/domain/time";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
@@ -8,7 +9,7 @@ import { Txt } from "@/components/Txt";
 import { radius, space } from "@/constants/metrics";
 import { truckName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
-import { themedStyles } from "@/hooks/useTheme";
+import { themedStyles, usePalette } from "@/hooks/useTheme";
 import type { HeroContent } from "./heroContent";
 
 export function Hero({
@@ -18,12 +19,19 @@ export function Hero({
   aside,
 }: HeroContent): ReactElement {
   const styles = useStyles();
+  const colors = usePalette();
   const haul = useHaul();
   const { shift, dairy } = haul;
   const ink = shift ? "onBrand" : "onIdle";
 
   return (
     <View style={[styles.hero, shift && styles.onShift]}>
+      {shift && (
+        <LinearGradient
+          colors={[colors.brand, colors.brandGradientEnd]}
+          style={styles.gradient}
+        />
+      )}
       <View style={styles.statusLine}>
         <View style={styles.status}>
           <Icon
@@ -72,6 +80,7 @@ const useStyles = themedStyles((p, m) =>
       backgroundColor: p.idle,
     },
     onShift: { backgroundColor: p.brand, boxShadow: `0 6px 16px ${p.shadow}` },
+    gradient: { position: "absolute", inset: 0, borderRadius: radius.hero },
     statusLine: {
       flexDirection: "row",
       flexWrap: "wrap",

@@ -2,6 +2,7 @@ import { dayOf, formatDay } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
 import { Caption } from "@/components/Caption";
+import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { greeting } from "@/day/names";
 import { nextRouteStop, nextStep } from "@/day/nextStep";
@@ -65,6 +66,13 @@ export function TodayScreen(): ReactElement {
       {ahead.length > 0 && <Caption>Coming up</Caption>}
       <RouteList routes={ahead} today={today} />
       {!shift && <LastShift now={now} />}
+      {!shift && routes.length + ahead.length === 0 && (
+        <EmptyState
+          icon="trail-sign-outline"
+          title="Nothing is planned yet"
+          body="Routes show here as soon as the office assigns them."
+        />
+      )}
       {shift && step.kind !== "endShift" && (
         <ActionButton
           compact

@@ -80,8 +80,9 @@ export function heroContent(
     case "pickUpAnywhere":
       return {
         title: "Ready for a pickup",
-        detail: "No stops are planned. Scan the tank at any farm.",
+        detail: "Scan the tank at any farm",
         action: pickUp("Start pickup"),
+        aside: haul.load?.totalLbs ? deliver("Deliver this load") : undefined,
       };
     case "makeRoom": {
       const { producerId, expectedLbs } = step.next.stop;

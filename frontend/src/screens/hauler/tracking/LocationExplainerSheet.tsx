@@ -38,7 +38,7 @@ const steps = {
     title: "Turn location on",
     next: inBrowser
       ? "Allow location for this site in the browser’s settings, then continue."
-      : "Next, switch location on and allow it for Milkshed.",
+      : "Next, switch location on and allow precise location for Milkshed.",
   },
   whileOpen: allTheTime,
   always: allTheTime,
