@@ -11,6 +11,7 @@ import {
   selectList,
   utcTime,
 } from "./cells";
+import { hasLedgerRow } from "./due";
 
 const ledgerRows = sql`export_deliveries r where r.delivery_id = d.id and r.kind <> 'repeat'`;
 
@@ -56,8 +57,7 @@ export async function writeDeliveryRows(
       where not exists (select from ${ledgerRows} and r.version = d.version)
     ), due as (
       select * from uncounted d where (
-        select true from tickets t join export_rows r on r.ticket_id = t.id
-        where t.load_id = d.load_id limit 1)
+        select true from tickets t where t.load_id = d.load_id and ${hasLedgerRow} limit 1)
     ), entries as (
       select ${selectList(cells)} from due d
         join plants on plants.id = d.plant_id

@@ -29,9 +29,11 @@ export function within({ start, end }: Span): SQL {
 
 export const changedAfterExport = sql`'changed_after_export' = any(t.flags)`;
 
+// Not EXISTS: for rows that this transaction inserted there are no statistics, and the planner would scan the table.
+export const hasLedgerRow = sql`(select count(*) from export_rows r where r.ticket_id = t.id) > 0`;
+
 // Only a change brings a paid ticket back, so its flag spares all the others a look in the ledger.
-const paidBefore = sql`(${changedAfterExport}
-  and (select count(*) from export_rows r where r.ticket_id = t.id) > 0)`;
+const paidBefore = sql`(${changedAfterExport} and ${hasLedgerRow})`;
 
 function inEarlierBatch(until: SQL): SQL {
   return sql`t.picked_at <@ (
