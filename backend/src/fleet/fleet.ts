@@ -7,7 +7,7 @@ import {
   fleetStatusOf,
   lbsAboard,
 } from "@milkshed/domain/tracking/fleet-status";
-import { and, eq, gte, isNull, lt, not, sql, sum } from "drizzle-orm";
+import { and, eq, gte, isNull, lt, not, sum } from "drizzle-orm";
 import { oneOf } from "../db/columns";
 import { only, type Queryable } from "../db/database";
 import { users } from "../db/schema/accounts";
@@ -16,7 +16,9 @@ import { deliveries, loads, shifts } from "../db/schema/hauling";
 import { trucks } from "../db/schema/masters";
 import { operations } from "../db/schema/operations";
 import { tickets } from "../db/schema/tickets";
+import { awaitsOffice } from "../held/list";
 import { readDairy } from "../masters/dairy";
+import { awaitsReview, isFlagged } from "../review/filter";
 import { positionOf } from "./pings";
 
 /** Joins a shift to its one load with milk aboard. */
@@ -73,11 +75,8 @@ export async function readFigures(
       .select({ lbs: sum(scaleLbs) })
       .from(deliveries)
       .where(and(gte(unloadedAt, start), lt(unloadedAt, end), not(voided))),
-    db.$count(
-      tickets,
-      and(eq(tickets.reviewState, "new"), sql`${tickets.flags} <> '{}'`),
-    ),
-    db.$count(operations, oneOf(operations.state, ["held"])),
+    db.$count(tickets, and(awaitsReview, isFlagged)),
+    db.$count(operations, awaitsOffice),
   ]);
 
   return {
