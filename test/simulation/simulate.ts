@@ -46,6 +46,8 @@ async function workShifts(
       );
       while (started < shifts) {
         const shift = ++started;
+        // Without backpressure, queued office actions and restarts would run after the last shift.
+        await office;
         if (shift % SHIFTS_PER_SERVER_RESTART === 0)
           meanwhile(world.restartServer);
         if (shift % SHIFTS_PER_DATABASE_DISCONNECTION === 0)
