@@ -13,8 +13,12 @@ import { createRuntime } from "@/runtime/createRuntime";
 import { openSqlite } from "../support/sqlite";
 import { hauler, masters } from "./dairy";
 import { standInServices } from "./services";
+// The app loads these lazily. Importing them here keeps their compilation out of the test's timeouts.
+import "@/navigation/roleApps";
+import "@/runtime/openHauler";
+import "@/screens/auth/authForms";
 
-// The first wait includes compiling the hauler's screens.
+// With a cold cache, a wait can include compiling React Native's lazily loaded components.
 configure({ asyncUtilTimeout: 60_000 });
 
 const database = openSqlite();
