@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   stack: { alignItems: "flex-start" },
   padded: { paddingVertical: space.md },
   label: { maxWidth: "60%" },
-  value: { flexShrink: 1, maxWidth: "100%" },
+  value: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
 });
