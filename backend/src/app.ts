@@ -52,7 +52,7 @@ export async function buildApp(
     });
   });
 
-  await registerSecurityHeaders(app, mapTileUrl);
+  registerSecurityHeaders(app, mapTileUrl);
   await app.register(cookie);
   await app.register(compress, {
     encodings: ["gzip"],

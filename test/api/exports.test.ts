@@ -142,7 +142,9 @@ test("a delivery is counted once, though its load spans batches and it is correc
   const { dairy, office, trip, approved } = await emptyLedger();
   await approved(1000, on("2025-05-15"));
   await approved(2000, on("2025-05-16"));
-  const delivery = await trip.deliver(1800);
+  const delivery = await trip.deliver(1800, {
+    unloadedAt: "2025-05-16T18:00:00Z",
+  });
   const first = await office.export("2025-05-01", "2025-05-15");
   expect(entries(first.deliveries)).toEqual(["delivery 1800"]);
   expect(first.rows[0].plants).toBe("Lakeside Plant");

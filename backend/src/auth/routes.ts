@@ -8,6 +8,7 @@ import {
 } from "@milkshed/domain/endpoints/auth";
 import { Refusal } from "@milkshed/domain/refusals";
 import type { Context } from "../http/context";
+import { MAX_SIGN_IN_REQUESTS_PER_MINUTE } from "../http/limits";
 import { readUser } from "../users/accounts";
 import { signAccessToken } from "./access-tokens";
 import { choosePassword } from "./codes";
@@ -27,6 +28,8 @@ import {
 } from "./sessions";
 import { recordTry } from "./throttle";
 
+const signInLimit = { maxRequestsPerMinute: MAX_SIGN_IN_REQUESTS_PER_MINUTE };
+
 export function serveAuth(context: Context): void {
   const { serve, db, now, closeSockets } = context;
 
@@ -35,28 +38,32 @@ export function serveAuth(context: Context): void {
     if (userId) closeSockets({ userId, sessionId });
   }
 
-  serve(logIn, async ({ body, request, reply }) => {
-    const cookieKey = body.cookie ? randomSecret() : undefined;
-    const started = await withPassword(
-      context,
-      body.email,
-      body.password,
-      async (tx, user) => ({
-        user,
-        ...(await startSession(tx, user.id, now(), cookieKey)),
-      }),
-    );
-    if (!started) throw new Refusal("wrong_password");
+  serve(
+    logIn,
+    async ({ body, request, reply }) => {
+      const cookieKey = body.cookie ? randomSecret() : undefined;
+      const started = await withPassword(
+        context,
+        body.email,
+        body.password,
+        async (tx, user) => ({
+          user,
+          ...(await startSession(tx, user.id, now(), cookieKey)),
+        }),
+      );
+      if (!started) throw new Refusal("wrong_password");
 
-    const { user, sessionId, refreshToken } = started;
-    const accessToken = signAccessToken(request.server, user.id, sessionId);
-    if (!cookieKey) return { accessToken, refreshToken, user, sessionId };
+      const { user, sessionId, refreshToken } = started;
+      const accessToken = signAccessToken(request.server, user.id, sessionId);
+      if (!cookieKey) return { accessToken, refreshToken, user, sessionId };
 
-    const replaced = sessionIdOf(readRefreshCookie(request));
-    if (replaced) await signOut(replaced);
-    setRefreshCookie(reply, refreshToken);
-    return { accessToken, user, sessionId, cookieKey };
-  });
+      const replaced = sessionIdOf(readRefreshCookie(request));
+      if (replaced) await signOut(replaced);
+      setRefreshCookie(reply, refreshToken);
+      return { accessToken, user, sessionId, cookieKey };
+    },
+    signInLimit,
+  );
 
   serve(refreshAccess, async ({ body, request, reply }) => {
     if (!body.refreshToken && !body.cookieKey)
@@ -86,19 +93,27 @@ export function serveAuth(context: Context): void {
     return {};
   });
 
-  serve(requestCode, async ({ body, request }) => {
-    await recordTry(context, "mail", body.email);
-    // Not awaited: the time it takes, or its failure, would tell that the address has an account.
-    mailResetCode(context, body.email).catch((err: unknown) =>
-      request.log.error({ err }, "A reset code was not mailed"),
-    );
-    return {};
-  });
+  serve(
+    requestCode,
+    async ({ body, request }) => {
+      await recordTry(context, "mail", body.email);
+      // Not awaited: the time it takes, or its failure, would tell that the address has an account.
+      mailResetCode(context, body.email).catch((err: unknown) =>
+        request.log.error({ err }, "A reset code was not mailed"),
+      );
+      return {};
+    },
+    signInLimit,
+  );
 
-  serve(redeemCode, async ({ body }) => {
-    closeSockets({ userId: await choosePassword(context, body) });
-    return {};
-  });
+  serve(
+    redeemCode,
+    async ({ body }) => {
+      closeSockets({ userId: await choosePassword(context, body) });
+      return {};
+    },
+    signInLimit,
+  );
 
   serve(changePassword, async ({ actor, body }) => {
     const { email } = await readUser(db, actor.id);

@@ -38,6 +38,8 @@ export interface ServeOptions<E extends Endpoint> {
     actor: ActorOf<E>,
     rawBody: unknown,
   ) => Promise<ReplyOf<E> | null>;
+  /** Overrides MAX_REQUESTS_PER_MINUTE for this endpoint. */
+  maxRequestsPerMinute?: number;
 }
 
 /** Serves an endpoint. Its role and input are checked before the handler runs; ownership is the handler's job. */

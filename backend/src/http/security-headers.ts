@@ -1,5 +1,5 @@
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 /** The policy's name for a tile server, whose address may start with Leaflet's `{s}` for a subdomain. */
 function tileSource(template: string): string {
@@ -7,11 +7,12 @@ function tileSource(template: string): string {
   return `${protocol}//${host.replace(/^[^.]*\{s\}[^.]*/, "*")}`;
 }
 
-export async function registerSecurityHeaders(
+export function registerSecurityHeaders(
   app: FastifyInstance,
   mapTileUrl: string | undefined,
-): Promise<void> {
-  await app.register(helmet, {
+): void {
+  // Built once. @fastify/helmet builds this middleware again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade every request to https, which breaks plain http on a dairy's own network.
       useDefaults: false,
@@ -39,5 +40,8 @@ export async function registerSecurityHeaders(
     // Browsers report these two as errors over plain http.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
+  });
+  app.addHook("onRequest", (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }

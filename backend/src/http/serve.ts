@@ -55,13 +55,18 @@ export function createServe(
     if (!mayCall(request.actor.role, access)) throw new Refusal("not_allowed");
   }
 
-  return (endpoint, handler, { onInvalid } = {}) => {
+  return (endpoint, handler, { onInvalid, maxRequestsPerMinute } = {}) => {
     const isPublic = endpoint.access === "public";
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
-      config: { endpoint, ...(isPublic && { rateLimit: false }) },
+      config: {
+        endpoint,
+        rateLimit: maxRequestsPerMinute
+          ? { max: maxRequestsPerMinute }
+          : undefined,
+      },
       bodyLimit: endpoint.body === "csv" ? MAX_CSV_BYTES : MAX_JSON_BYTES,
       attachValidation: true,
       // Before the body is read, so that a stranger learns nothing of a route's input.
