@@ -146,12 +146,12 @@ test("the office's edit needs a reason, and a conflict keeps what was typed", as
     "ticketRevision",
     revisionOf(ticket, { reading: 17 }),
   );
-  await button(page, "Save ticket").click();
   await expect(editor).toContainText("It now has 1,700 lbs");
   await expect(textbox(page, "Stick reading")).toHaveValue("16");
   await expectAccessible(page);
 
-  await button(page, "Save my version").click();
+  await button(page, "Keep mine").click();
+  await button(page, "Save ticket").click();
   await expect(editor).toBeHidden();
   await expectStored(dairy).toMatchObject([
     {
