@@ -5,33 +5,37 @@ import {
 } from "@milkshed/domain/endpoints/fleet";
 import type { ServerEvents } from "@milkshed/domain/events";
 import { fleetStatusOf } from "@milkshed/domain/tracking/fleet-status";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useNow } from "@/hooks/useNow";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useServerData } from "@/hooks/useServerData";
 
 type Positions = ReadonlyMap<string, ServerEvents["location.update"]>;
 
-/** A large fleet pings many times a second, so its moves are drawn together. */
-const DRAW_AFTER = 250;
+/** Positions are rendered in batches. Each batch repaints every marker, so a large fleet's are further apart. */
+const BATCH_INTERVAL_MS = 250;
+const LARGE_FLEET_BATCH_INTERVAL_MS = 1000;
+const LARGE_FLEET_SIZE = 200;
 /** Keeps the map true where a proxy lets no socket through. */
 const REFETCH_EVERY = 30_000;
 
-function useLivePositions(): Positions {
+function useLivePositions(batchIntervalMs: number): Positions {
   const { live } = useRuntime();
   const [positions, setPositions] = useState<Positions>(new Map());
 
+  const getBatchInterval = useEffectEvent(() => batchIntervalMs);
+
   useEffect(() => {
-    const heard = new Map<string, ServerEvents["location.update"]>();
+    const latestByShift = new Map<string, ServerEvents["location.update"]>();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = live.on("location.update", (position) => {
       // Two API processes can pass on one shift's pings out of order.
-      if (position.at < (heard.get(position.shiftId)?.at ?? "")) return;
-      heard.set(position.shiftId, position);
+      if (position.at < (latestByShift.get(position.shiftId)?.at ?? "")) return;
+      latestByShift.set(position.shiftId, position);
       timer ??= setTimeout(() => {
         timer = undefined;
-        setPositions(new Map(heard));
-      }, DRAW_AFTER);
+        setPositions(new Map(latestByShift));
+      }, getBatchInterval());
     });
     return () => {
       stop();
@@ -59,7 +63,10 @@ export function useFleet(): Fleet {
     ["fleet", "tickets", "held", "masters"],
     { refetchInterval: REFETCH_EVERY },
   );
-  const positions = useLivePositions();
+  const isLargeFleet = (data?.haulers.length ?? 0) > LARGE_FLEET_SIZE;
+  const positions = useLivePositions(
+    isLargeFleet ? LARGE_FLEET_BATCH_INTERVAL_MS : BATCH_INTERVAL_MS,
+  );
   const clockOffset = data ? Date.parse(data.now) - dataUpdatedAt : 0;
   const now = useNow() + clockOffset;
 
