@@ -3,6 +3,27 @@ CREATE TABLE "credentials" (
 	"password_hash" text
 );
 --> statement-breakpoint
+CREATE TABLE "password_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"tries" integer NOT NULL,
+	"last_try_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_id" uuid NOT NULL,
@@ -19,6 +40,97 @@ CREATE TABLE "users" (
 CREATE TABLE "counters" (
 	"feed" text PRIMARY KEY NOT NULL,
 	"stamp" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "export_batches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"time_zone" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_name" text NOT NULL,
+	"row_count" integer NOT NULL,
+	"total_lbs" bigint NOT NULL,
+	"ticket_count" integer NOT NULL,
+	"late_count" integer NOT NULL,
+	"correction_count" integer NOT NULL,
+	"producer_count" integer NOT NULL,
+	"delivery_row_count" integer NOT NULL,
+	"delivery_lbs" bigint NOT NULL,
+	CONSTRAINT "export_batches_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "export_deliveries" (
+	"batch" integer NOT NULL,
+	"line" integer NOT NULL,
+	"version" uuid NOT NULL,
+	"load_id" uuid NOT NULL,
+	"lbs" integer NOT NULL,
+	"earlier_batch" integer,
+	"hauler" text NOT NULL,
+	"truck" text NOT NULL,
+	"edit_reason" text,
+	"kind" text NOT NULL,
+	"delivery_id" uuid NOT NULL,
+	"plant" text NOT NULL,
+	"unload_date" text NOT NULL,
+	"unload_time" text NOT NULL,
+	"unloaded_at_utc" text NOT NULL,
+	"scale_lbs" integer NOT NULL,
+	"gross_lbs" integer,
+	"tare_lbs" integer,
+	CONSTRAINT "export_deliveries_batch_line_pk" PRIMARY KEY("batch","line"),
+	CONSTRAINT "export_deliveries_kind" CHECK ("export_deliveries"."kind" in ('delivery', 'repeat', 'reversal', 'replacement'))
+);
+--> statement-breakpoint
+CREATE TABLE "export_rows" (
+	"batch" integer NOT NULL,
+	"line" integer NOT NULL,
+	"version" uuid NOT NULL,
+	"load_id" uuid NOT NULL,
+	"lbs" integer NOT NULL,
+	"earlier_batch" integer,
+	"hauler" text NOT NULL,
+	"truck" text NOT NULL,
+	"edit_reason" text,
+	"kind" text NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"producer_id" uuid NOT NULL,
+	"producer_no" text NOT NULL,
+	"producer_name" text NOT NULL,
+	"tank" text NOT NULL,
+	"pickup_date" text NOT NULL,
+	"pickup_time" text NOT NULL,
+	"picked_at_utc" text NOT NULL,
+	"reading" numeric NOT NULL,
+	"end_reading" numeric,
+	"temp_c" numeric NOT NULL,
+	"sample" text,
+	"hauler_licence" text,
+	"plants" text,
+	"note" text,
+	CONSTRAINT "export_rows_batch_line_pk" PRIMARY KEY("batch","line"),
+	CONSTRAINT "export_rows_kind" CHECK ("export_rows"."kind" in ('ticket', 'late', 'reversal', 'replacement'))
+);
+--> statement-breakpoint
+CREATE TABLE "markers" (
+	"shift_id" uuid PRIMARY KEY NOT NULL,
+	"marker" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pings" (
+	"id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"speed" double precision,
+	"at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pings_shift_id_id_pk" PRIMARY KEY("shift_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "deliveries" (
@@ -86,7 +198,8 @@ CREATE TABLE "charts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tank_id" uuid NOT NULL,
 	"version" integer NOT NULL,
-	"rows" json NOT NULL,
+	"readings" double precision[] NOT NULL,
+	"pounds" integer[] NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -130,7 +243,9 @@ CREATE TABLE "routes" (
 	"hauler_id" uuid NOT NULL,
 	"plant_id" uuid,
 	"stops" uuid[] NOT NULL,
-	"former_hauler_ids" uuid[] DEFAULT '{}' NOT NULL
+	"former_hauler_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"former_stops" uuid[] DEFAULT '{}' NOT NULL,
+	"series_id" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tanks" (
@@ -143,7 +258,9 @@ CREATE TABLE "tanks" (
 	"name" text NOT NULL,
 	"stick_unit" text DEFAULT 'number' NOT NULL,
 	"max_lbs" integer,
+	"max_lbs_by_hand" boolean DEFAULT false NOT NULL,
 	"chart_id" uuid,
+	"chart_row_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "tanks_stick_unit" CHECK ("tanks"."stick_unit" in ('number', 'inches32', 'millimetres'))
 );
 --> statement-breakpoint
@@ -157,6 +274,19 @@ CREATE TABLE "trucks" (
 	"capacity_lbs" integer NOT NULL,
 	"past_capacities" integer[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "trucks_capacity" CHECK ("trucks"."capacity_lbs" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"broadcast_id" uuid,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone,
+	"position" bigint NOT NULL,
+	"stamp" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "changes" (
@@ -184,7 +314,7 @@ CREATE TABLE "operations" (
 	"load_id" uuid,
 	"waiting_on" uuid,
 	"handed_by" uuid,
-	CONSTRAINT "operations_state" CHECK ("operations"."state" in ('applied', 'held', 'dismissed'))
+	CONSTRAINT "operations_state" CHECK ("operations"."state" in ('applied', 'held', 'dismissed', 'replaced'))
 );
 --> statement-breakpoint
 CREATE TABLE "tickets" (
@@ -219,7 +349,12 @@ CREATE TABLE "tickets" (
 	CONSTRAINT "tickets_warm_note" CHECK ("tickets"."temp_c" <= 7 or "tickets"."note" is not null)
 );
 --> statement-breakpoint
+ALTER TABLE "password_codes" ADD CONSTRAINT "password_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_auth_id_credentials_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."credentials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_batches" ADD CONSTRAINT "export_batches_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "markers" ADD CONSTRAINT "markers_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pings" ADD CONSTRAINT "pings_shift_id_shifts_id_fk" FOREIGN KEY ("shift_id") REFERENCES "public"."shifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_load_id_loads_id_fk" FOREIGN KEY ("load_id") REFERENCES "public"."loads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_edited_by_users_id_fk" FOREIGN KEY ("edited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -234,6 +369,8 @@ ALTER TABLE "routes" ADD CONSTRAINT "routes_hauler_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "routes" ADD CONSTRAINT "routes_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tanks" ADD CONSTRAINT "tanks_producer_id_producers_id_fk" FOREIGN KEY ("producer_id") REFERENCES "public"."producers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tanks" ADD CONSTRAINT "tanks_chart_id_charts_id_fk" FOREIGN KEY ("chart_id") REFERENCES "public"."charts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_users_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operations" ADD CONSTRAINT "operations_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operations" ADD CONSTRAINT "operations_handed_by_users_id_fk" FOREIGN KEY ("handed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -243,6 +380,11 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_route_id_routes_id_fk" FOREIGN KEY
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_producer_id_producers_id_fk" FOREIGN KEY ("producer_id") REFERENCES "public"."producers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_tank_id_tanks_id_fk" FOREIGN KEY ("tank_id") REFERENCES "public"."tanks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_chart_id_charts_id_fk" FOREIGN KEY ("chart_id") REFERENCES "public"."charts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "throttles_last_try" ON "throttles" USING btree ("last_try_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "export_deliveries_once" ON "export_deliveries" USING btree ("delivery_id","version",("kind" = 'reversal')) WHERE "export_deliveries"."kind" <> 'repeat';--> statement-breakpoint
+CREATE UNIQUE INDEX "export_rows_once" ON "export_rows" USING btree ("ticket_id","version",("kind" = 'reversal'));--> statement-breakpoint
+CREATE INDEX "pings_received" ON "pings" USING brin ("received_at");--> statement-breakpoint
 CREATE INDEX "deliveries_load" ON "deliveries" USING btree ("load_id");--> statement-breakpoint
 CREATE INDEX "deliveries_unloaded" ON "deliveries" USING btree ("unloaded_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "loads_one_underway" ON "loads" USING btree ("shift_id") WHERE "loads"."status" in ('open', 'delivering');--> statement-breakpoint
@@ -258,16 +400,23 @@ CREATE UNIQUE INDEX "producers_number" ON "producers" USING btree ("producer_no"
 CREATE INDEX "producers_feed" ON "producers" USING btree ("stamp","id");--> statement-breakpoint
 CREATE INDEX "routes_date" ON "routes" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "routes_hauler" ON "routes" USING btree ("hauler_id","date");--> statement-breakpoint
+CREATE INDEX "routes_series" ON "routes" USING btree ("series_id","date");--> statement-breakpoint
 CREATE INDEX "routes_feed" ON "routes" USING btree ("stamp","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tanks_barcode" ON "tanks" USING btree ("barcode_key");--> statement-breakpoint
 CREATE INDEX "tanks_producer" ON "tanks" USING btree ("producer_id");--> statement-breakpoint
 CREATE INDEX "tanks_feed" ON "tanks" USING btree ("stamp","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "trucks_code" ON "trucks" USING btree ("code");--> statement-breakpoint
 CREATE UNIQUE INDEX "trucks_barcode" ON "trucks" USING btree ("barcode_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE INDEX "messages_feed" ON "messages" USING btree ("stamp","id");--> statement-breakpoint
+CREATE INDEX "messages_thread_feed" ON "messages" USING btree ("conversation_id","stamp","id");--> statement-breakpoint
+CREATE INDEX "messages_unread_by_office" ON "messages" USING btree ("conversation_id") WHERE "messages"."read_at" is null and "messages"."sender_id" = "messages"."conversation_id";--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_broadcast" ON "messages" USING btree ("broadcast_id","conversation_id") WHERE "messages"."broadcast_id" is not null;--> statement-breakpoint
 CREATE INDEX "changes_subject" ON "changes" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "operations_held" ON "operations" USING btree ("author_id","arrival") WHERE "operations"."state" = 'held';--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_sample" ON "tickets" USING btree ("sample_key");--> statement-breakpoint
 CREATE INDEX "tickets_load" ON "tickets" USING btree ("load_id");--> statement-breakpoint
 CREATE INDEX "tickets_route" ON "tickets" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "tickets_tank" ON "tickets" USING btree ("tank_id","picked_at");--> statement-breakpoint
-CREATE INDEX "tickets_review" ON "tickets" USING btree ("review_state","picked_at");
+CREATE INDEX "tickets_review" ON "tickets" USING btree ("review_state","picked_at");--> statement-breakpoint
+CREATE INDEX "tickets_flagged" ON "tickets" USING btree ("review_state","picked_at") WHERE "tickets"."flags" <> '{}' and "tickets"."review_state" <> 'exported';
