@@ -40,6 +40,8 @@ async function fillNextTicket(
   farmName: string,
   values: Record<string, string>,
 ): Promise<void> {
+  // Waits for the previous ticket to be saved, so that it keeps its own position.
+  await page.getByRole("button", { name: "Start pickup" }).waitFor();
   await moveToFarm(page, farmName);
   await clickButton(page, "Start pickup");
   await fillFields(page, { "Milk temperature": "3.4", ...values });
@@ -100,7 +102,7 @@ export async function captureOfficeScreens(
   await page.goto("/sign-in");
   await submitSignIn(page, dispatcher);
 
-  await page.getByRole("button", { name: "Miguel" }).first().click();
+  await page.getByRole("button", { name: "Lee Xiong" }).first().click();
   const map = await captureScreen(page);
 
   await page.getByRole("link", { name: "Tickets" }).click();
