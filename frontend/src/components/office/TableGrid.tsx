@@ -5,6 +5,7 @@ import { type Column, HEAD_HEIGHT, ROW_HEIGHT } from "./tableColumns";
 import { TableHead, TableRow } from "./TableRow";
 import { useLoadMore } from "./useLoadMore";
 import { useRowCursor } from "./useRowCursor";
+import { useStableCallback } from "./useStableCallback";
 
 export interface TableGridProps<Row> {
   label: string;
@@ -57,6 +58,9 @@ export function TableGrid<Row>({
     onTick: checked && toggleChecked,
   });
 
+  const handleRowFocus = useStableCallback(pointAt);
+  const handleRowPress = useStableCallback(onOpen);
+  const handleRowToggle = useStableCallback(toggleChecked);
   const pagingProps = useLoadMore(rows.length, loadMore);
 
   return (
@@ -112,19 +116,11 @@ export function TableGrid<Row>({
           flagged={isFlagged?.(row) ?? false}
           open={rowKey(row) === openKey}
           outlined={byKeyboard && index === cursor}
-          onFocus={() => pointAt(index)}
-          onPress={onOpen && (() => onOpen(row))}
-          checkBox={
-            checked && (
-              <CheckBox
-                label={`Select ${rowLabel?.(row) ?? `row ${index + 1}`}`}
-                hideLabel
-                tabIndex={-1}
-                checked={checked.has(rowKey(row))}
-                onChange={() => toggleChecked(row)}
-              />
-            )
-          }
+          label={rowLabel?.(row) ?? `row ${index + 1}`}
+          checked={checked?.has(rowKey(row))}
+          onFocus={handleRowFocus}
+          onPress={onOpen && handleRowPress}
+          onToggleChecked={handleRowToggle}
         />
       )}
     />

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { CheckBox } from "@/components/CheckBox";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { Txt } from "@/components/Txt";
@@ -44,16 +45,22 @@ export function TableHead<Row>({
   );
 }
 
-interface TableRowProps<Row> extends TableHeadProps<Row> {
+interface TableRowProps<Row> {
   id: string;
   row: Row;
   index: number;
+  columns: readonly Column<Row>[];
+  /** Names the row's check box. */
+  label: string;
+  /** Undefined in a table without check boxes. */
+  checked: boolean | undefined;
   flagged: boolean;
   open: boolean;
   /** The keyboard is on this row. */
   outlined: boolean;
-  onFocus: () => void;
-  onPress?: () => void;
+  onFocus: (index: number) => void;
+  onPress?: (row: Row) => void;
+  onToggleChecked: (row: Row) => void;
 }
 
 // React Native's types lack this role, though a browser needs it inside a grid.
@@ -85,20 +92,19 @@ function Cells<Row>({
   });
 }
 
-// The list renders every mounted row again each time that its window moves.
-const MemoizedCells = memo(Cells) as typeof Cells;
-
-export function TableRow<Row>({
+function BodyRow<Row>({
   id,
   row,
   index,
   columns,
-  checkBox,
+  label,
+  checked,
   flagged,
   open,
   outlined,
   onFocus,
   onPress,
+  onToggleChecked,
 }: TableRowProps<Row>): ReactElement {
   const styles = useStyles();
   return (
@@ -108,8 +114,8 @@ export function TableRow<Row>({
       aria-rowindex={index + 2}
       aria-selected={open}
       tabIndex={-1}
-      onFocus={onFocus}
-      onPress={onPress}
+      onFocus={() => onFocus(index)}
+      onPress={() => onPress?.(row)}
       hoverStyle={!open && styles.hovered}
       style={[
         styles.row,
@@ -118,15 +124,24 @@ export function TableRow<Row>({
         outlined && styles.outlined,
       ]}
     >
-      {checkBox ? (
+      {checked !== undefined && (
         <View {...gridCell} style={styles.check}>
-          {checkBox}
+          <CheckBox
+            label={`Select ${label}`}
+            hideLabel
+            tabIndex={-1}
+            checked={checked}
+            onChange={() => onToggleChecked(row)}
+          />
         </View>
-      ) : null}
-      <MemoizedCells row={row} columns={columns} flagged={flagged} />
+      )}
+      <Cells row={row} columns={columns} flagged={flagged} />
     </Touchable>
   );
 }
+
+// The list calls `renderItem` for every mounted row each time that its window moves.
+export const TableRow = memo(BodyRow) as typeof BodyRow;
 
 const useStyles = themedStyles((p) =>
   StyleSheet.create({
