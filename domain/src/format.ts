@@ -56,3 +56,10 @@ export function formatDistance(metres: number, unit: DistanceUnit): string {
 export function formatTruck(code: string): string {
   return /^truck\b/i.test(code) ? code : `Truck ${code}`;
 }
+
+/** Joins the non-empty `parts`, as in "6 stops · 2 tanks". */
+export function joinWithDots(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -49,6 +49,15 @@ export function varianceOf(ticketLbs: number, scaleLbs: number): Variance {
   };
 }
 
+/** The pounds still to deliver. A remainder within the variance limit is shrink, and counts as 0. */
+export function getUndeliveredLbs(load: {
+  totalLbs: number;
+  scaleLbs: number;
+}): number {
+  const { lbs, flagged } = varianceOf(load.totalLbs, load.scaleLbs);
+  return flagged && lbs < 0 ? -lbs : 0;
+}
+
 export function checkTakesTickets(status: LoadStatus): Problem | null {
   if (status === "open") return null;
   return problem(

@@ -1,4 +1,4 @@
-import { unsetDairy } from "@milkshed/domain/records/masters";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import { expect, test } from "vitest";
 import { emptyLedger } from "../support/empty-ledger";
 import { sumOfLbs } from "../support/payroll";

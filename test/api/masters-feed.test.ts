@@ -181,3 +181,12 @@ it("gives a new phone today's farms with their charts first", async () => {
     plants: [dairy.plant],
   });
 });
+
+it("includes the farm of an open shift's ticket in today's masters", async () => {
+  const hauler = await server.addUser("hauler");
+  const farm = await dairy.addFarm();
+  const trip = await dairy.startLoad({ by: hauler });
+  await trip.pickUp(farm, 5000);
+  const { producers } = await hauler.call(pullTodaysMasters, {});
+  expect(producers).toMatchObject([{ id: farm.id }]);
+});

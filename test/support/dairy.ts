@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { unsetDairy } from "@milkshed/domain/records/masters";
 import { dayOf } from "@milkshed/domain/time";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import type { TestServer } from "./server";
 
 /** 100 lbs to each mark, so that a test can ask for any weight. */

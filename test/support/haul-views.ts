@@ -1,9 +1,9 @@
-import { unsetDairy } from "@milkshed/domain/records/masters";
 import { routeStatusOf } from "@milkshed/domain/stops";
 import { ticketTotal } from "@milkshed/domain/loads";
 import type { Delivery } from "@milkshed/domain/records/delivery";
 import type { Shift } from "@milkshed/domain/records/shift";
 import type { Ticket } from "@milkshed/domain/records/ticket";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import type { HaulView, LoadView, RouteView, StopView } from "@/sync/views";
 
 /** Makers of what the hauler's screens read, for tests of the rules behind them. The dairy is in Chicago's zone. */

@@ -2,11 +2,9 @@ import type {
   FleetFigures,
   FleetHauler,
 } from "@milkshed/domain/endpoints/fleet";
+import { getUndeliveredLbs } from "@milkshed/domain/loads";
 import { dayOf, spanOf } from "@milkshed/domain/time";
-import {
-  fleetStatusOf,
-  lbsAboard,
-} from "@milkshed/domain/tracking/fleet-status";
+import { fleetStatusOf } from "@milkshed/domain/tracking/fleet-status";
 import { and, eq, gte, isNull, lt, not, sum } from "drizzle-orm";
 import { oneOf } from "../db/columns";
 import { only, type Queryable } from "../db/database";
@@ -81,7 +79,7 @@ export async function readFigures(
 
   return {
     onRoadLbs: haulers.reduce(
-      (total, { load }) => total + (load ? lbsAboard(load) : 0),
+      (total, { load }) => total + (load ? getUndeliveredLbs(load) : 0),
       0,
     ),
     deliveredTodayLbs: Number(only(delivered).lbs),

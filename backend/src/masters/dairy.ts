@@ -1,4 +1,5 @@
-import { type Dairy, unsetDairy } from "@milkshed/domain/records/masters";
+import { type Dairy } from "@milkshed/domain/records/masters";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import type { Queryable } from "../db/database";
 import { dairy } from "../db/schema/masters";
 

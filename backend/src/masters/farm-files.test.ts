@@ -4,7 +4,7 @@ import { readFarmFile } from "@milkshed/domain/files/farm-file";
 import { planImport } from "@milkshed/domain/files/farm-import";
 import {
   describeImport,
-  doubtsAbout,
+  listImportWarnings,
 } from "@milkshed/domain/files/farm-preview";
 import { describe, expect, it } from "vitest";
 import { readTable } from "./csv";
@@ -162,9 +162,16 @@ describe("a producers file", () => {
 
   it("points out a short number and a missing minus sign", () => {
     const { farms } = plan("61,Lowland,44,-90", "00062,Upland,44,90");
-    expect(doubtsAbout(farms, [hillside])).toEqual([
+    expect(listImportWarnings(farms, [hillside], "America/Chicago")).toEqual([
       expect.stringMatching(/^Line 2: .*zeros/),
       expect.stringMatching(/^Line 3: far from/),
+    ]);
+  });
+
+  it("warns when every longitude of an American dairy lacks its minus sign", () => {
+    const { farms } = plan("00061,Lowland,44,90", "00062,Upland,44,90.1");
+    expect(listImportWarnings(farms, [], "America/Chicago")).toEqual([
+      expect.stringContaining("no minus sign"),
     ]);
   });
 });

@@ -25,6 +25,7 @@ import {
 } from "../db/schema/masters";
 import type { Actor } from "../http/context";
 import { readProgress } from "../routes/progress";
+import { readEditableTicketFarmIds } from "../tickets/editable";
 import { readDairy } from "./dairy";
 import {
   type Position,
@@ -175,7 +176,10 @@ export async function readTodaysMasters(
   const current = recent.filter(
     ({ date, status }) => date === today || status === "active",
   );
-  const farmIds = current.flatMap(({ stops }) => stops);
+  const farmIds = [
+    ...current.flatMap(({ stops }) => stops),
+    ...(await readEditableTicketFarmIds(db, haulerId)),
+  ];
   return {
     producers: await db
       .select()

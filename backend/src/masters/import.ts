@@ -9,13 +9,14 @@ import {
 } from "@milkshed/domain/files/farm-import";
 import {
   describeImport,
-  doubtsAbout,
+  listImportWarnings,
 } from "@milkshed/domain/files/farm-preview";
 import { refuseFile } from "@milkshed/domain/files/table";
 import { Refusal } from "@milkshed/domain/refusals";
 import { sql } from "drizzle-orm";
 import type { Queryable } from "../db/database";
 import { producers, tanks } from "../db/schema/masters";
+import { readDairy } from "./dairy";
 import { readAllFarms } from "./farms";
 import { labelOwners } from "./labels";
 import { producerRow } from "./producers";
@@ -39,12 +40,13 @@ export async function prepareImport(
     labels,
   });
   const changes = describeImport(farms);
+  const { timeZone } = await readDairy(db);
   return {
     farms,
     preview: {
       changes,
       problems: [...file.problems, ...problems].sort((a, b) => a.line - b.line),
-      notes: [...doubtsAbout(farms, existing), ...file.notes],
+      notes: [...listImportWarnings(farms, existing, timeZone), ...file.notes],
       fingerprint: createHash("sha256")
         .update(JSON.stringify(changes))
         .digest("base64url"),

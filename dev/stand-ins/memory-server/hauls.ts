@@ -5,10 +5,10 @@ import {
   parentOf,
   subjectOf,
 } from "@milkshed/domain/operations";
-import { unsetDairy } from "@milkshed/domain/records/masters";
 import type { Snapshot } from "@milkshed/domain/records/snapshot";
 import type { User } from "@milkshed/domain/records/user";
 import { Refusal } from "@milkshed/domain/refusals";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import { byId, emptyHaul, fold, type Step } from "@/sync/fold";
 import { isRevision } from "@/sync/unsettled";
 import { judge } from "./rules";

@@ -76,10 +76,11 @@ function median(values: number[]): number {
   return values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 }
 
-/** What is allowed, but is more often a slip than meant. */
-export function doubtsAbout(
+/** Warnings about values that are valid but usually a mistake. `timeZone` is the dairy's. */
+export function listImportWarnings(
   farms: readonly PlannedFarm[],
   existing: readonly ProducerFields[],
+  timeZone: string,
 ): string[] {
   const all = [
     ...existing,
@@ -97,13 +98,22 @@ export function doubtsAbout(
   const isShort = ({ producerNo }: ProducerFields): boolean =>
     /^[1-9]\d*$/.test(producerNo) && producerNo.length < paddedLength;
 
+  const isFar = (producer: ProducerFields): boolean =>
+    metresBetween(producer, middle) > FAR_METRES;
+  // If most longitudes lack their sign, the median is wrong too and `isFar` finds none of them.
+  const isMedianMisplaced = timeZone.startsWith("America/") && middle.lng > 0;
+
   return [
     ...noteOn(
       farms.filter(({ before, after }) => !before && isShort(after)),
       "a producer number shorter than the others. Check that it has not lost its zeros.",
     ),
     ...noteOn(
-      farms.filter(({ after }) => metresBetween(after, middle) > FAR_METRES),
+      farms.filter(({ after }) => isMedianMisplaced && after.lng > 0),
+      "a longitude with no minus sign, which is not in the Americas.",
+    ),
+    ...noteOn(
+      farms.filter(({ after }) => !isMedianMisplaced && isFar(after)),
       "far from your other farms. Check the latitude and the longitude’s minus sign.",
     ),
     ...noteOn(

@@ -10,8 +10,6 @@ export const dairySchema = z.object({
 });
 export type Dairy = z.infer<typeof dairySchema>;
 
-export { unsetDairy } from "../unset-dairy";
-
 const master = z.object({ id: value.id, active: z.boolean() });
 
 export const producerSchema = master.extend({

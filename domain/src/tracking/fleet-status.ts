@@ -29,11 +29,3 @@ export function fleetStatusOf(hauler: OnShift, now: number): FleetStatus {
   if (!hauler.load) return "empty";
   return hauler.load.status === "delivering" ? "delivering" : "collecting";
 }
-
-/** What is still in the tanker, part of a split load having been unloaded. */
-export function lbsAboard(load: {
-  totalLbs: number;
-  scaleLbs: number;
-}): number {
-  return Math.max(0, load.totalLbs - load.scaleLbs);
-}

@@ -16,6 +16,7 @@ import { columnWidth, radius, space } from "@/constants/metrics";
 import { useDensity } from "@/hooks/useDensity";
 import { useFormScroll, useKeyboardOpen } from "@/hooks/useKeyboard";
 import { themedStyles } from "@/hooks/useTheme";
+import { useUnloadWarning } from "@/hooks/useUnloadWarning";
 
 export interface SheetProps {
   visible: boolean;
@@ -57,6 +58,7 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const formScroll = useFormScroll();
+  useUnloadWarning(dirty ?? false);
   const [asking, setAsking] = useState(false);
   const close = (): void => (dirty ? setAsking(true) : onClose());
   const buttons = [styles.footer, desk && styles.footerRow];

@@ -8,7 +8,12 @@ import {
   aTicket,
   skippedStop,
 } from "../../../test/support/haul-views";
-import { isPartDelivered, lbsAboard, lbsByProducer, mayCorrect } from "./loads";
+import {
+  isPartDelivered,
+  getLbsAboard,
+  lbsByProducer,
+  mayCorrect,
+} from "./loads";
 import { summarizeShift } from "./shiftSummary";
 
 const tickets = [
@@ -29,9 +34,9 @@ it("treats a split load with only its first delivery in as milk aboard, not as a
   const after = (lbs: number) =>
     aLoad(tickets, { status: "delivering", deliveries: [aDelivery(lbs)] });
   expect(isPartDelivered(after(26_000))).toBe(true);
-  expect(lbsAboard(after(26_000))).toBe(14_000);
+  expect(getLbsAboard(after(26_000))).toBe(14_000);
   expect(isPartDelivered(after(39_900))).toBe(false);
-  expect(lbsAboard(after(40_100))).toBe(0);
+  expect(getLbsAboard(after(40_100))).toBe(0);
 });
 
 it("lets a delivery be corrected until the load closes, and after that only if it was refused", () => {
@@ -67,4 +72,12 @@ it("sums up a shift from its own loads and skips alone", () => {
     milliseconds: 8 * HOUR,
     distance: 142,
   });
+});
+
+it("does not count shrink as milk aboard", () => {
+  const load = aLoad(tickets, {
+    status: "delivering",
+    deliveries: [aDelivery(39_900)],
+  });
+  expect(getLbsAboard(load)).toBe(0);
 });

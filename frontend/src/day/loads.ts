@@ -1,7 +1,7 @@
 import {
   checkHaulerMayChange,
+  getUndeliveredLbs,
   scaleTotal,
-  varianceOf,
 } from "@milkshed/domain/loads";
 import type { Delivery } from "@milkshed/domain/records/delivery";
 import type { Plant } from "@milkshed/domain/records/masters";
@@ -35,8 +35,11 @@ export function usualPlant(
 }
 
 /** The ticket total less what has been unloaded. */
-export function lbsAboard(load: LoadView): number {
-  return Math.max(0, load.totalLbs - scaleTotal(load.deliveries));
+export function getLbsAboard(load: LoadView): number {
+  return getUndeliveredLbs({
+    totalLbs: load.totalLbs,
+    scaleLbs: scaleTotal(load.deliveries),
+  });
 }
 
 export interface SavedTicket {
@@ -63,8 +66,7 @@ export function mayCorrect(load: LoadView, delivery: Delivery): boolean {
 
 /** Whether `scaleLbs` is below the ticket total by more than the variance limit. */
 export function isShortDelivery(load: LoadView, scaleLbs: number): boolean {
-  const { lbs, flagged } = varianceOf(load.totalLbs, scaleLbs);
-  return flagged && lbs < 0;
+  return getUndeliveredLbs({ totalLbs: load.totalLbs, scaleLbs }) > 0;
 }
 
 /** Whether a split load has more left aboard than shrink explains. That is no variance until it closes. */

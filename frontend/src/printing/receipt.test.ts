@@ -1,4 +1,4 @@
-import { unsetDairy } from "@milkshed/domain/records/masters";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import { expect, test } from "vitest";
 import { type Receipt, receiptHtml } from "./receipt";
 

@@ -1,6 +1,6 @@
-import { unsetDairy } from "@milkshed/domain/records/masters";
 import type { Snapshot } from "@milkshed/domain/records/snapshot";
 import type { User } from "@milkshed/domain/records/user";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import type { Sql } from "@/storage/localStore";
 import { type OutboxItem, readItems } from "@/storage/outbox";
 import { storedValue } from "@/storage/values";

@@ -1,5 +1,9 @@
 import type { StopProgress } from "@milkshed/domain/endpoints/routes";
-import { formatLbs, formatTemperature } from "@milkshed/domain/format";
+import {
+  formatLbs,
+  formatTemperature,
+  joinWithDots,
+} from "@milkshed/domain/format";
 import type { Dairy } from "@milkshed/domain/records/masters";
 import { skipReasonLabels } from "@milkshed/domain/stops";
 import { formatTime } from "@milkshed/domain/time";
@@ -10,7 +14,6 @@ import { ListRow } from "@/components/ListRow";
 import { StatusPill } from "@/components/StatusPill";
 import { stopLooks } from "@/constants/statuses";
 import { useDairy } from "@/hooks/useDairy";
-import { dotted } from "@/screens/hauler/dotted";
 
 interface StopRowProps {
   stop: StopProgress;
@@ -22,14 +25,15 @@ function outcome(
   { skip, pickedAt, lbs, expectedLbs }: StopProgress,
   { timeZone, temperatureUnit }: Dairy,
 ): string {
-  if (pickedAt) return dotted(formatLbs(lbs), formatTime(pickedAt, timeZone));
+  if (pickedAt)
+    return joinWithDots(formatLbs(lbs), formatTime(pickedAt, timeZone));
   if (!skip?.skipReason)
     return expectedLbs === null
       ? "No pickups yet"
       : `Usually ${formatLbs(expectedLbs)}`;
   const temperature =
     skip.tempC !== null && formatTemperature(skip.tempC, temperatureUnit);
-  return dotted(
+  return joinWithDots(
     skipReasonLabels[skip.skipReason],
     temperature,
     formatTime(skip.at, timeZone),
@@ -52,7 +56,10 @@ export function StopRow({ stop, number, action }: StopRowProps): ReactElement {
     <ListRow
       leading={chips[stop.status]}
       title={stop.producerName}
-      subtitle={dotted(outcome(stop, useDairy()), !stop.planned && "Unplanned")}
+      subtitle={joinWithDots(
+        outcome(stop, useDairy()),
+        !stop.planned && "Unplanned",
+      )}
       trailing={
         <View style={styles.trailing}>
           <StatusPill {...stopLooks[stop.status]} />

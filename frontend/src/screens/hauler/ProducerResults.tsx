@@ -1,4 +1,4 @@
-import { formatDistance } from "@milkshed/domain/format";
+import { formatDistance, joinWithDots } from "@milkshed/domain/format";
 import { metresBetween } from "@milkshed/domain/geo";
 import type { Producer } from "@milkshed/domain/records/masters";
 import { type ReactElement, useState } from "react";
@@ -8,7 +8,6 @@ import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
 import { useDairy } from "@/hooks/useDairy";
 import { useHauler } from "@/hooks/useHauler";
-import { dotted } from "./dotted";
 
 /** About one screen of rows. Rendering every match takes longer than the query. */
 const INITIAL_ROW_COUNT = 8;
@@ -43,7 +42,7 @@ export function ProducerResults({
         <ListRow
           key={producer.id}
           title={producer.name}
-          subtitle={dotted(
+          subtitle={joinWithDots(
             `No. ${producer.producerNo}`,
             position &&
               formatDistance(metresBetween(position, producer), distanceUnit),

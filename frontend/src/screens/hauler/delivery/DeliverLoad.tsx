@@ -1,4 +1,4 @@
-import { formatLbs, plural } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots, plural } from "@milkshed/domain/format";
 import { scaleTotal } from "@milkshed/domain/loads";
 import type { Operation } from "@milkshed/domain/operations";
 import type { DeliveryEntry } from "@milkshed/domain/records/delivery";
@@ -15,7 +15,6 @@ import { useHaul, useHauler } from "@/hooks/useHauler";
 import { useLargeText } from "@/hooks/useLargeText";
 import { showToast } from "@/stores/toast";
 import type { LoadView } from "@/sync/views";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { useStamp } from "../useStamp";
 import { ShortDeliverySheet } from "./ShortDeliverySheet";
@@ -73,7 +72,10 @@ function PartForm({
     await part.save(entry);
     showToast({
       title: "Saved on this phone",
-      body: dotted(plantName(haul, entry.plantId), formatLbs(entry.scaleLbs)),
+      body: joinWithDots(
+        plantName(haul, entry.plantId),
+        formatLbs(entry.scaleLbs),
+      ),
     });
   }
 
@@ -113,7 +115,7 @@ function PartForm({
   return (
     <Screen
       title="Delivery"
-      subtitle={dotted(
+      subtitle={joinWithDots(
         plural(standing(load.tickets).length, "ticket"),
         formatLbs(load.totalLbs),
       )}

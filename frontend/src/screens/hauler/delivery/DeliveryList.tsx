@@ -1,4 +1,4 @@
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
 import { formatTime } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { IconChip } from "@/components/IconChip";
@@ -10,7 +10,6 @@ import { mayCorrect, standing } from "@/day/loads";
 import { plantName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
 import type { LoadView } from "@/sync/views";
-import { dotted } from "../dotted";
 
 interface DeliveryListProps {
   load: LoadView;
@@ -36,7 +35,7 @@ export function DeliveryList({
           <ListRow
             key={delivery.id}
             title={plantName(haul, delivery.plantId)}
-            subtitle={synced ? `Unloaded ${time}` : dotted(time, label)}
+            subtitle={synced ? `Unloaded ${time}` : joinWithDots(time, label)}
             leading={
               <IconChip icon={synced ? "checkmark" : icon} tone={tone} />
             }

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { FactRow } from "@/components/FactRow";
 import { Notice } from "@/components/Notice";
 import { Panel } from "@/components/Panel";
-import { isPartDelivered, lbsAboard } from "@/day/loads";
+import { isPartDelivered, getLbsAboard } from "@/day/loads";
 import { VarianceNotice } from "@/forms/delivery/VarianceNotice";
 import { useKeyboardOpen } from "@/hooks/useKeyboard";
 import type { LoadView } from "@/sync/views";
@@ -44,7 +44,7 @@ export function Difference({ load, typedLbs }: Weighing): ReactElement | null {
   return typedLbs === null && isPartDelivered(load) ? (
     <Notice
       icon="water-outline"
-      title={`${formatLbs(lbsAboard(load))} still to deliver`}
+      title={`${formatLbs(getLbsAboard(load))} still to deliver`}
     />
   ) : (
     <VarianceNotice

@@ -1,3 +1,4 @@
+import { joinWithDots } from "@milkshed/domain/format";
 import { formatMoment } from "@milkshed/domain/time";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
@@ -8,7 +9,6 @@ import { loadLooks } from "@/constants/statuses";
 import { truckName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
 import type { HaulerParams } from "@/navigation/params";
-import { dotted } from "../dotted";
 import { LoadContents } from "./LoadContents";
 
 export function FinishedLoadScreen({
@@ -22,7 +22,7 @@ export function FinishedLoadScreen({
       title="Finished load"
       subtitle={
         load &&
-        dotted(
+        joinWithDots(
           truckName(haul, load.truckId),
           formatMoment(load.closedAt ?? load.createdAt, haul.dairy.timeZone),
         )

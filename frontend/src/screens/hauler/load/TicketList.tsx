@@ -1,4 +1,8 @@
-import { formatLbs, formatTemperature } from "@milkshed/domain/format";
+import {
+  formatLbs,
+  formatTemperature,
+  joinWithDots,
+} from "@milkshed/domain/format";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,7 +20,6 @@ import { useDairy } from "@/hooks/useDairy";
 import { useHaul } from "@/hooks/useHauler";
 import { usePalette } from "@/hooks/useTheme";
 import type { LoadView } from "@/sync/views";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
 function lookOf({ syncState, reviewState }: Ticket): StatusLook {
@@ -48,7 +51,7 @@ export function TicketList({ load }: { load: LoadView }): ReactElement | null {
             subtitle={
               ticket.voided
                 ? "Voided"
-                : dotted(
+                : joinWithDots(
                     ticket.sampleBarcode ?? "No sample",
                     formatTemperature(ticket.tempC, temperatureUnit),
                   )

@@ -1,4 +1,4 @@
-import { formatDistance } from "@milkshed/domain/format";
+import { formatDistance, joinWithDots } from "@milkshed/domain/format";
 import { AT_FARM_METRES, metresBetween } from "@milkshed/domain/geo";
 import type { Dairy, Producer, Tank } from "@milkshed/domain/records/masters";
 import { isFarFromFarm } from "@milkshed/domain/ticket-flags";
@@ -11,7 +11,6 @@ import { Notice } from "@/components/Notice";
 import { Panel } from "@/components/Panel";
 import { space } from "@/constants/metrics";
 import { useDairy } from "@/hooks/useDairy";
-import { dotted } from "../dotted";
 import { useTruckPosition } from "../tracking/useTruckPosition";
 
 /** A shorter distance is within GPS error. */
@@ -48,7 +47,7 @@ export function FarmCard({
           style={styles.farm}
           leading={<IconChip icon="cube-outline" />}
           title={producer.name}
-          subtitle={dotted(
+          subtitle={joinWithDots(
             `No. ${producer.producerNo}`,
             tank?.name,
             metres !== null && describeDistance(metres, distanceUnit),

@@ -1,10 +1,10 @@
+import { joinWithDots } from "@milkshed/domain/format";
 import { formatTime } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { ChoiceList } from "@/components/ChoiceList";
 import { useHaul } from "@/hooks/useHauler";
 import { useNow } from "@/hooks/useNow";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
-import { dotted } from "../dotted";
 import type { OpenPickup, Target } from "./openPickup";
 import { takenAt } from "./visit";
 
@@ -25,7 +25,7 @@ export function TankChoices({
     return {
       value: id,
       label: name,
-      hint: dotted(
+      hint: joinWithDots(
         barcode,
         taken && `Picked up at ${formatTime(taken, haul.dairy.timeZone)}`,
         !chartId && "No chart yet",

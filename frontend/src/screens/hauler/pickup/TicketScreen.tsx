@@ -1,3 +1,4 @@
+import { joinWithDots } from "@milkshed/domain/format";
 import type { Tank } from "@milkshed/domain/records/masters";
 import { ticketNumber } from "@milkshed/domain/ticket-number";
 import { formatMoment } from "@milkshed/domain/time";
@@ -12,7 +13,6 @@ import { findTicket, type SavedTicket } from "@/day/loads";
 import { useHaul } from "@/hooks/useHauler";
 import type { HaulerParams } from "@/navigation/params";
 import { receiptHtml, receiptName } from "@/printing/receipt";
-import { dotted } from "../dotted";
 import { PrintButtons } from "../PrintButtons";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { TicketMissing } from "./NoTicket";
@@ -45,7 +45,7 @@ function SavedTicketScreen({ saved }: { saved: SavedTicket }): ReactElement {
   const { ticket } = saved;
   const header = {
     title: "Ticket",
-    subtitle: dotted(
+    subtitle: joinWithDots(
       ticketNumber(ticket.id),
       formatMoment(ticket.pickedAt, haul.dairy.timeZone),
     ),

@@ -1,4 +1,4 @@
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
 import { ticketFlagLabels } from "@milkshed/domain/ticket-flags";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +9,6 @@ import { Divider, Panel } from "@/components/Panel";
 import { StatusPill } from "@/components/StatusPill";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
-import { dotted } from "../dotted";
 import { haulerFacts, milkFacts, type Receipt } from "@/printing/receipt";
 
 /** The receipt as the phone shows it. */
@@ -23,7 +22,7 @@ export function TicketSummary({ receipt }: { receipt: Receipt }): ReactElement {
           flush
           leading={<IconChip icon="cube-outline" />}
           title={producer.name}
-          subtitle={dotted(
+          subtitle={joinWithDots(
             `No. ${producer.producerNo}`,
             tank.name,
             ticket.endReading !== null && "Partial pickup",

@@ -1,7 +1,7 @@
+import { joinWithDots } from "@milkshed/domain/format";
 import type { Ticket } from "@milkshed/domain/records/ticket";
 import { formatMoment, formatTime } from "@milkshed/domain/time";
 import type { HaulView } from "@/sync/views";
-import { dotted } from "../dotted";
 import { isSentBack } from "./visit";
 
 interface Subject {
@@ -30,6 +30,6 @@ export function pickupHeading(
       : producerId && "Unplanned stop";
   return {
     title: "Pickup ticket",
-    subtitle: dotted(stop, formatTime(now, timeZone)),
+    subtitle: joinWithDots(stop, formatTime(now, timeZone)),
   };
 }

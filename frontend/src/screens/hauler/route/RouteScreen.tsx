@@ -1,4 +1,4 @@
-import { plural } from "@milkshed/domain/format";
+import { joinWithDots, plural } from "@milkshed/domain/format";
 import { dayOf, formatNearDay } from "@milkshed/domain/time";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { type ReactElement, useEffect } from "react";
@@ -13,7 +13,6 @@ import { useHaul, useHauler } from "@/hooks/useHauler";
 import { useNow } from "@/hooks/useNow";
 import type { HaulerTabParams } from "@/navigation/params";
 import type { RouteView } from "@/sync/views";
-import { dotted } from "../dotted";
 import { HorizontalScroll } from "../HorizontalScroll";
 import { StartShiftButton } from "../shift/StartShiftButton";
 import { SyncBanner } from "../sync/SyncBanner";
@@ -50,7 +49,7 @@ export function RouteScreen({
       title={route?.name ?? "Route"}
       subtitle={
         route &&
-        dotted(
+        joinWithDots(
           otherDay(route),
           plural(route.stops.length, "stop"),
           route.plantId && `to ${plantName(haul, route.plantId)}`,
@@ -66,7 +65,7 @@ export function RouteScreen({
           {choices.map((choice) => (
             <FilterChip
               key={choice.id}
-              label={dotted(choice.name, otherDay(choice))}
+              label={joinWithDots(choice.name, otherDay(choice))}
               selected={choice === route}
               onPress={() => navigation.setParams({ routeId: choice.id })}
             />

@@ -1,4 +1,4 @@
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
 import { formatTime } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -11,7 +11,6 @@ import { producerName } from "@/day/names";
 import type { RouteStop } from "@/day/nextStep";
 import { useDairy } from "@/hooks/useDairy";
 import { useHaul } from "@/hooks/useHauler";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 import { describeStop, countTanksLeft } from "./stopWords";
 import { useStopActions } from "./useStopActions";
@@ -74,7 +73,7 @@ export function StopSheet({
             key={id}
             flush
             title={formatLbs(lbs)}
-            subtitle={dotted(
+            subtitle={joinWithDots(
               formatTime(pickedAt, dairy.timeZone),
               ticket ? ticket.sampleBarcode : "On another load",
             )}

@@ -1,9 +1,12 @@
-import { formatLbs, formatTemperature } from "@milkshed/domain/format";
+import {
+  formatLbs,
+  formatTemperature,
+  joinWithDots,
+} from "@milkshed/domain/format";
 import type { Dairy } from "@milkshed/domain/records/masters";
 import { skipReasonLabels } from "@milkshed/domain/stops";
 import { formatTime } from "@milkshed/domain/time";
 import type { StopView } from "@/sync/views";
-import { dotted } from "../dotted";
 
 export function countTanksLeft({ pickups, tankCount }: StopView): number {
   return Math.max(
@@ -21,7 +24,7 @@ function joinStopDetails(
   const last = pickups.at(-1);
   if (last) {
     const left = countTanksLeft(stop);
-    return dotted(
+    return joinWithDots(
       formatLbs(pickups.reduce((sum, { lbs }) => sum + lbs, 0)),
       left > 0
         ? `${tankCount - left} of ${tankCount} tanks`
@@ -29,7 +32,7 @@ function joinStopDetails(
     );
   }
   if (skip?.skipReason) {
-    return dotted(
+    return joinWithDots(
       skipReasonLabels[skip.skipReason],
       skip.tempC !== null &&
         formatTemperature(skip.tempC, dairy.temperatureUnit),
@@ -37,7 +40,7 @@ function joinStopDetails(
     );
   }
   const usually = stop.planned && !distance ? "Usually" : "usually";
-  return dotted(
+  return joinWithDots(
     !stop.planned && "Unplanned",
     distance,
     expectedLbs !== null && `${usually} ${formatLbs(expectedLbs)}`,

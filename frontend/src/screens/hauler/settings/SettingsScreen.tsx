@@ -12,7 +12,7 @@ import { useDairy } from "@/hooks/useDairy";
 import { ChangePasswordSheet } from "@/screens/auth/ChangePasswordSheet";
 import { useLastSyncLabel } from "../sync/useLastSyncLabel";
 import { useHaulerNavigation } from "../useHaulerNavigation";
-import { DisplayPanel } from "./DisplayPanel";
+import { DisplayPanel } from "@/components/DisplayPanel";
 import { LeavingSheet } from "./LeavingSheet";
 import { PermissionsPanel } from "./PermissionsPanel";
 import { ProfileCard } from "./ProfileCard";

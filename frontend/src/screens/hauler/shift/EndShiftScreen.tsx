@@ -3,7 +3,7 @@ import { refusals } from "@milkshed/domain/refusals";
 import { type ReactElement, useEffect, useState } from "react";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
-import { lbsAboard } from "@/day/loads";
+import { getLbsAboard } from "@/day/loads";
 import { useHaul } from "@/hooks/useHauler";
 import { CancelLoad } from "../load/CancelLoad";
 import { DeliverButton } from "../load/DeliverButton";
@@ -41,8 +41,8 @@ export function EndShiftScreen(): ReactElement | null {
         tone="danger"
         title={refusals.load_still_open[1]}
         body={
-          lbsAboard(load) > 0
-            ? `The truck still holds ${formatLbs(lbsAboard(load))}.`
+          getLbsAboard(load) > 0
+            ? `The truck still holds ${formatLbs(getLbsAboard(load))}.`
             : "The shift can end once this load is finished."
         }
       />

@@ -1,3 +1,4 @@
+import { joinWithDots } from "@milkshed/domain/format";
 import { formatTime } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,7 +11,6 @@ import { space } from "@/constants/metrics";
 import { useHaul, useHauler } from "@/hooks/useHauler";
 import { showToast } from "@/stores/toast";
 import type { QueueItem } from "@/sync/views";
-import { dotted } from "../dotted";
 import {
   type HaulerNavigation,
   useHaulerNavigation,
@@ -72,7 +72,7 @@ export function TroubledItem({ item }: { item: QueueItem }): ReactElement {
         flush
         leading={<IconChip icon="alert-circle" tone="danger" />}
         title={title}
-        subtitle={dotted(
+        subtitle={joinWithDots(
           detail,
           formatTime(item.queuedAt, haul.dairy.timeZone),
         )}

@@ -1,4 +1,4 @@
-import { plural } from "@milkshed/domain/format";
+import { joinWithDots, plural } from "@milkshed/domain/format";
 import { formatDuration, MINUTE } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import type { IconName } from "@/components/Icon";
@@ -9,7 +9,6 @@ import { Txt } from "@/components/Txt";
 import { useHaul, useQueue } from "@/hooks/useHauler";
 import { isOperation } from "@/sync/unsettled";
 import type { HaulView, QueueItem, QueueState } from "@/sync/views";
-import { dotted } from "../dotted";
 import { describeOperation, itemIcons } from "./itemWords";
 
 interface Row {
@@ -78,7 +77,7 @@ export function WaitingList({
             key={key}
             leading={<IconChip icon={icon} tone="warn" />}
             title={title}
-            subtitle={dotted(
+            subtitle={joinWithDots(
               detail,
               lastError ?? (syncing ? "Sending" : "Waiting to send"),
             )}

@@ -1,11 +1,10 @@
-import { formatLbs, formatTruck } from "@milkshed/domain/format";
+import { formatLbs, formatTruck, joinWithDots } from "@milkshed/domain/format";
 import { nameOfOperation } from "@milkshed/domain/operation-names";
 import type { Operation } from "@milkshed/domain/operations";
 import type { IconName } from "@/components/Icon";
 import { findTicket } from "@/day/loads";
 import { byId } from "@/sync/fold";
 import type { HaulView, QueueItem } from "@/sync/views";
-import { dotted } from "../dotted";
 
 export const itemIcons: Record<QueueItem["kind"], IconName> = {
   shift: "play-outline",
@@ -70,7 +69,7 @@ export function describeOperation(
 ): { title: string; detail?: string } {
   const { name, lbs } = factsOf(operation, haul);
   return {
-    title: dotted(nameOfOperation(operation), name),
+    title: joinWithDots(nameOfOperation(operation), name),
     detail: lbs === undefined ? undefined : formatLbs(lbs),
   };
 }

@@ -1,4 +1,4 @@
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
 import { dayOf, formatNearDay } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { IconChip } from "@/components/IconChip";
@@ -6,7 +6,6 @@ import { ListRow } from "@/components/ListRow";
 import { Panel } from "@/components/Panel";
 import { summarizeShift } from "@/day/shiftSummary";
 import { useHaul } from "@/hooks/useHauler";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
 export function LastShift({ now }: { now: number }): ReactElement | null {
@@ -19,7 +18,7 @@ export function LastShift({ now }: { now: number }): ReactElement | null {
     <Panel divided>
       <ListRow
         title="Your last shift"
-        subtitle={dotted(
+        subtitle={joinWithDots(
           formatNearDay(dayOf(shift.endedAt, timeZone), dayOf(now, timeZone)),
           formatLbs(summarizeShift(haul, shift, now).pickedUpLbs),
         )}

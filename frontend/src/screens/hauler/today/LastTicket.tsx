@@ -1,4 +1,4 @@
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
@@ -6,7 +6,6 @@ import { Panel } from "@/components/Panel";
 import { standing } from "@/day/loads";
 import { producerName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
 /** Links to the open load's newest ticket, whose receipt has to be left at the farm. */
@@ -20,7 +19,7 @@ export function LastTicket(): ReactElement | null {
     <Panel divided>
       <ListRow
         title="Last ticket and receipt"
-        subtitle={dotted(
+        subtitle={joinWithDots(
           producerName(haul, ticket.producerId),
           formatLbs(ticket.lbs),
         )}

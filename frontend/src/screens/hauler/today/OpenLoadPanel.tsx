@@ -6,7 +6,7 @@ import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
 import { Panel } from "@/components/Panel";
 import { ProgressBar } from "@/components/ProgressBar";
-import { lbsAboard } from "@/day/loads";
+import { getLbsAboard } from "@/day/loads";
 import type { LoadView } from "@/sync/views";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
@@ -29,7 +29,7 @@ export function OpenLoadPanel({ load }: { load: LoadView }): ReactElement {
       <ProgressBar
         label="How full the truck is"
         total={load.capacityLbs}
-        segments={[{ value: lbsAboard(load) }]}
+        segments={[{ value: getLbsAboard(load) }]}
       />
     </Panel>
   );

@@ -2,7 +2,7 @@ import { formatNumber } from "@milkshed/domain/format";
 import type { Shift } from "@milkshed/domain/records/shift";
 import type { ReactElement } from "react";
 import { StatTile } from "@/components/StatTile";
-import { lbsAboard } from "@/day/loads";
+import { getLbsAboard } from "@/day/loads";
 import { routesToday, stopsWith } from "@/day/routes";
 import { summarizeShift } from "@/day/shiftSummary";
 import { useHaul } from "@/hooks/useHauler";
@@ -32,7 +32,7 @@ export function ProgressTiles({
       <StatTile
         tone="info"
         label="lbs aboard"
-        value={formatNumber(haul.load ? lbsAboard(haul.load) : 0)}
+        value={formatNumber(haul.load ? getLbsAboard(haul.load) : 0)}
       />
     </TileRow>
   );

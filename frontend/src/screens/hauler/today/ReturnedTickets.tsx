@@ -1,4 +1,4 @@
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
 import { dayOf, formatNearDay } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -9,7 +9,6 @@ import { Panel } from "@/components/Panel";
 import { Txt } from "@/components/Txt";
 import { producerName } from "@/day/names";
 import { useHaul } from "@/hooks/useHauler";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
 export function ReturnedTickets({
@@ -28,7 +27,7 @@ export function ReturnedTickets({
           <ListRow
             flush
             title={producerName(haul, ticket.producerId)}
-            subtitle={dotted(
+            subtitle={joinWithDots(
               formatNearDay(dayOf(ticket.pickedAt, haul.dairy.timeZone), today),
               formatLbs(ticket.lbs),
             )}

@@ -1,4 +1,4 @@
-import { plural } from "@milkshed/domain/format";
+import { joinWithDots, plural } from "@milkshed/domain/format";
 import { formatNearDay } from "@milkshed/domain/time";
 import type { ReactElement } from "react";
 import { IconChip } from "@/components/IconChip";
@@ -11,7 +11,6 @@ import { plantName } from "@/day/names";
 import { stopsWith } from "@/day/routes";
 import { useHaul } from "@/hooks/useHauler";
 import type { RouteView } from "@/sync/views";
-import { dotted } from "../dotted";
 import { useHaulerNavigation } from "../useHaulerNavigation";
 
 /** A card with a progress bar for each route that has begun, then one list of the rest. */
@@ -31,7 +30,7 @@ export function RouteList({
     navigation.navigate("Tabs", { screen: "Route", params: { routeId: id } });
   const rowOf = (route: RouteView, detail: string) => ({
     title: route.name,
-    subtitle: dotted(
+    subtitle: joinWithDots(
       route.date !== today && formatNearDay(route.date, today),
       detail,
     ),
@@ -71,7 +70,7 @@ export function RouteList({
               key={route.id}
               {...rowOf(
                 route,
-                dotted(
+                joinWithDots(
                   plural(route.stops.length, "stop"),
                   route.plantId && plantName(haul, route.plantId),
                 ),

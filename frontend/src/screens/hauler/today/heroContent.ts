@@ -1,11 +1,10 @@
-import { formatLbs, plural } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots, plural } from "@milkshed/domain/format";
 import { roomFor, scaleTotal } from "@milkshed/domain/loads";
 import type { Action } from "@/components/ActionButton";
 import { usualPlant } from "@/day/loads";
 import { producerName } from "@/day/names";
 import type { NextStep, RouteStop } from "@/day/nextStep";
 import type { HaulView, RouteView } from "@/sync/views";
-import { dotted } from "../dotted";
 import type { HaulerNavigation } from "../useHaulerNavigation";
 
 export interface HeroContent {
@@ -69,7 +68,7 @@ export function heroContent(
       const { route, stop } = step.next;
       return {
         title: `Next: ${producerName(haul, stop.producerId)}`,
-        detail: dotted(
+        detail: joinWithDots(
           `Stop ${route.stops.indexOf(stop) + 1} of ${route.stops.length}`,
           routes.length > 1 && route.name,
           distance,

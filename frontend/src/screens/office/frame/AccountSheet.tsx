@@ -4,7 +4,7 @@ import { Sheet } from "@/components/Sheet";
 import { useRuntime } from "@/hooks/useRuntime";
 import { useUser } from "@/hooks/useUser";
 import { ChangePasswordSheet } from "@/screens/auth/ChangePasswordSheet";
-import { DisplayPanel } from "@/screens/hauler/settings/DisplayPanel";
+import { DisplayPanel } from "@/components/DisplayPanel";
 
 export function AccountSheet({
   onClose,

@@ -1,9 +1,9 @@
 import type { LoadDetail } from "@milkshed/domain/endpoints/loads";
+import { joinWithDots } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/Notice";
 import { VarianceNotice } from "@/forms/delivery/VarianceNotice";
 import { useOpenPage } from "@/hooks/usePageParams";
-import { dotted } from "@/screens/hauler/dotted";
 import { overflowWords } from "../routes/routeFigures";
 
 /** What about a load needs the office's eye. */
@@ -39,8 +39,8 @@ export function LoadNotices({ load }: { load: LoadDetail }): ReactElement {
           key={id}
           tone="danger"
           icon="hand-left-outline"
-          title={dotted(`Held: ${summary}`, ticket?.producerName)}
-          body={dotted(message, ticket && "Not in the total")}
+          title={joinWithDots(`Held: ${summary}`, ticket?.producerName)}
+          body={joinWithDots(message, ticket && "Not in the total")}
           onPress={() => openPage("Tickets", { tab: "held", item: id })}
         />
       ))}

@@ -1,5 +1,10 @@
 import { getLoad } from "@milkshed/domain/endpoints/loads";
-import { formatLbs, formatTruck, plural } from "@milkshed/domain/format";
+import {
+  formatLbs,
+  formatTruck,
+  joinWithDots,
+  plural,
+} from "@milkshed/domain/format";
 import { roomFor } from "@milkshed/domain/loads";
 import { dayOf, formatDay } from "@milkshed/domain/time";
 import { type ReactElement, useState } from "react";
@@ -16,7 +21,6 @@ import { space } from "@/constants/metrics";
 import { loadLooks } from "@/constants/statuses";
 import { useDairy } from "@/hooks/useDairy";
 import { useServerData } from "@/hooks/useServerData";
-import { dotted } from "@/screens/hauler/dotted";
 import { LoadActions } from "./LoadActions";
 import { loadHistory } from "./loadHistory";
 import { LoadNotices } from "./LoadNotices";
@@ -59,8 +63,8 @@ export function LoadPanel({
 
   return (
     <SidePanel
-      title={dotted(load.haulerName, formatTruck(load.truckCode))}
-      subtitle={dotted(
+      title={joinWithDots(load.haulerName, formatTruck(load.truckCode))}
+      subtitle={joinWithDots(
         load.routeName ?? "No route",
         formatDay(dayOf(load.createdAt, dairy.timeZone)),
       )}
@@ -73,7 +77,7 @@ export function LoadPanel({
         <View>
           <Txt variant="figure">{formatLbs(load.totalLbs)}</Txt>
           <Txt variant="small" tone="soft">
-            {dotted(
+            {joinWithDots(
               plural(load.ticketCount, "ticket"),
               load.status === "open" && `${formatLbs(roomFor(load))} of room`,
             )}

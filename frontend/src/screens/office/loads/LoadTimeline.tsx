@@ -1,5 +1,9 @@
 import type { LoadDetail } from "@milkshed/domain/endpoints/loads";
-import { formatLbs, formatTemperature } from "@milkshed/domain/format";
+import {
+  formatLbs,
+  formatTemperature,
+  joinWithDots,
+} from "@milkshed/domain/format";
 import { formatTime } from "@milkshed/domain/time";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,7 +18,6 @@ import { StatusPill } from "@/components/StatusPill";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/metrics";
 import { useDairy } from "@/hooks/useDairy";
-import { dotted } from "@/screens/hauler/dotted";
 import type { LoadTask } from "./LoadSheets";
 import { type TimelineEntry, timelineOf } from "./timeline";
 
@@ -91,7 +94,7 @@ export function LoadTimeline({
             />
           }
           title={ticket.producerName}
-          subtitle={dotted(
+          subtitle={joinWithDots(
             formatTime(ticket.pickedAt, timeZone),
             ticket.sampleBarcode,
             formatTemperature(ticket.tempC, temperatureUnit),

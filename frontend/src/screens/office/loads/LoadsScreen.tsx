@@ -1,6 +1,6 @@
 import { listLoads } from "@milkshed/domain/endpoints/loads";
 import { listRouteNames } from "@milkshed/domain/endpoints/routes";
-import { formatLbs, plural } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots, plural } from "@milkshed/domain/format";
 import { loadStatuses } from "@milkshed/domain/records/load";
 import { formatDay } from "@milkshed/domain/time";
 import { id as idSchema } from "@milkshed/domain/values";
@@ -19,7 +19,6 @@ import { usePlantChoices } from "@/hooks/useOfficeChoices";
 import { usePageDay } from "@/hooks/usePageDay";
 import { usePageParams } from "@/hooks/usePageParams";
 import { usePagedServerData, useServerData } from "@/hooks/useServerData";
-import { dotted } from "@/screens/hauler/dotted";
 import { TicketPanel } from "../tickets/TicketPanel";
 import { loadColumns } from "./loadColumns";
 import { LoadPanel } from "./LoadPanel";
@@ -55,7 +54,7 @@ export function LoadsScreen(): ReactElement {
   return (
     <OfficePage
       title="Loads"
-      subtitle={dotted(
+      subtitle={joinWithDots(
         formatDay(date, "long"),
         totals && plural(all("count"), "load"),
         totals && formatLbs(all("lbs")),

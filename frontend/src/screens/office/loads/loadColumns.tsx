@@ -1,12 +1,16 @@
 import type { BoardLoad } from "@milkshed/domain/endpoints/loads";
-import { formatNumber, formatTruck, plural } from "@milkshed/domain/format";
+import {
+  formatNumber,
+  formatTruck,
+  joinWithDots,
+  plural,
+} from "@milkshed/domain/format";
 import { dayOf, formatMoment, formatTime } from "@milkshed/domain/time";
 import { NumberCell, TitleCell } from "@/components/office/cells";
 import { StopsCell } from "@/components/office/StopsCell";
 import type { Column } from "@/components/office/tableColumns";
 import { StatusPill } from "@/components/StatusPill";
 import { loadLooks } from "@/constants/statuses";
-import { dotted } from "@/screens/hauler/dotted";
 import { LoadFlagPills } from "./LoadFlagPills";
 
 export function loadColumns(
@@ -23,7 +27,7 @@ export function loadColumns(
       cell: ({ haulerName, truckCode, createdAt }) => (
         <TitleCell
           title={haulerName}
-          subtitle={dotted(formatTruck(truckCode), opened(createdAt))}
+          subtitle={joinWithDots(formatTruck(truckCode), opened(createdAt))}
         />
       ),
     },

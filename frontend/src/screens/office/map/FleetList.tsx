@@ -1,8 +1,8 @@
 import type { FleetHauler } from "@milkshed/domain/endpoints/fleet";
-import { formatLbs } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots } from "@milkshed/domain/format";
+import { getUndeliveredLbs } from "@milkshed/domain/loads";
 import { searchKey } from "@milkshed/domain/search";
 import { SECOND } from "@milkshed/domain/time";
-import { lbsAboard } from "@milkshed/domain/tracking/fleet-status";
 import { type KeyboardEvent, type ReactElement, useState } from "react";
 import {
   FlatList,
@@ -16,7 +16,6 @@ import { SearchBox } from "@/components/office/SearchBox";
 import { Panel } from "@/components/Panel";
 import { space } from "@/constants/metrics";
 import { useNow } from "@/hooks/useNow";
-import { dotted } from "@/screens/hauler/dotted";
 import { FleetRow } from "./FleetRow";
 import { ago, fleetLooks, nameOf } from "./fleetWords";
 
@@ -90,8 +89,10 @@ export function FleetList({
           <FleetRow
             {...{ shiftId, name, truckCode, status, onSelect }}
             detail={
-              dotted(load && formatLbs(lbsAboard(load)), at && ago(at, now)) ||
-              "No position yet"
+              joinWithDots(
+                load && formatLbs(getUndeliveredLbs(load)),
+                at && ago(at, now),
+              ) || "No position yet"
             }
             selected={shiftId === selectedId}
             first={index === 0}

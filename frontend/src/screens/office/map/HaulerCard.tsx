@@ -1,7 +1,7 @@
 import type { FleetHauler, Journey } from "@milkshed/domain/endpoints/fleet";
-import { formatLbs, plural } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots, plural } from "@milkshed/domain/format";
+import { getUndeliveredLbs } from "@milkshed/domain/loads";
 import { SECOND } from "@milkshed/domain/time";
-import { lbsAboard } from "@milkshed/domain/tracking/fleet-status";
 import {
   type KeyboardEvent,
   type ReactElement,
@@ -19,7 +19,6 @@ import { radius, space } from "@/constants/metrics";
 import { useNow } from "@/hooks/useNow";
 import { useOpenPage } from "@/hooks/usePageParams";
 import { themedStyles } from "@/hooks/useTheme";
-import { dotted } from "@/screens/hauler/dotted";
 import { AbandonShift } from "../loads/AbandonShift";
 import { ago, fleetLooks, nameOf, routeProgress } from "./fleetWords";
 
@@ -46,7 +45,7 @@ export function HaulerCard({
   const opener = useRef<Element>(null);
   const { load, at, status } = hauler;
   const isUnreachable = status === "no_signal" || status === "location_off";
-  const aboard = load ? lbsAboard(load) : 0;
+  const aboard = load ? getUndeliveredLbs(load) : 0;
 
   useLayoutEffect(() => {
     opener.current ??= document.activeElement;
@@ -97,7 +96,7 @@ export function HaulerCard({
         </View>
         <Txt variant="small" tone="soft" style={styles.detail}>
           {journey &&
-            dotted(
+            joinWithDots(
               load && plural(journey.ticketCount, "ticket"),
               journey.route ? routeProgress(journey.route) : "No route",
             )}

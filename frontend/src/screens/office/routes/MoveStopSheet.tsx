@@ -4,13 +4,13 @@ import {
   type RouteProgress,
   type StopProgress,
 } from "@milkshed/domain/endpoints/routes";
+import { joinWithDots } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { FormPicker } from "@/components/FormPicker";
 import { FormSheet } from "@/components/office/FormSheet";
 import { useServerForm } from "@/forms/useServerForm";
 import { useServerData } from "@/hooks/useServerData";
 import { useWrite } from "@/hooks/useWrite";
-import { dotted } from "@/screens/hauler/dotted";
 import { showToast } from "@/stores/toast";
 import * as z from "zod";
 
@@ -68,7 +68,7 @@ export function MoveStopSheet({
         options={
           others?.map(({ id, name, haulerName }) => ({
             value: id,
-            label: dotted(name, haulerName),
+            label: joinWithDots(name, haulerName),
           })) ?? []
         }
       />

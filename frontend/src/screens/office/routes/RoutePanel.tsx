@@ -1,5 +1,5 @@
 import { getRoute, type StopProgress } from "@milkshed/domain/endpoints/routes";
-import { formatLbs, plural } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots, plural } from "@milkshed/domain/format";
 import { formatDay } from "@milkshed/domain/time";
 import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -12,7 +12,6 @@ import { RowList } from "@/components/office/RowList";
 import { SidePanel } from "@/components/office/SidePanel";
 import { StopRow } from "@/components/office/StopRow";
 import { useServerData } from "@/hooks/useServerData";
-import { dotted } from "@/screens/hauler/dotted";
 import { ActiveSwitch } from "./ActiveSwitch";
 import { MoveStopSheet } from "./MoveStopSheet";
 import { RepeatSheet } from "./RepeatSheet";
@@ -50,7 +49,7 @@ export function RoutePanel({
   return (
     <SidePanel
       title={route.name}
-      subtitle={dotted(route.haulerName, formatDay(route.date))}
+      subtitle={joinWithDots(route.haulerName, formatDay(route.date))}
       badge={<RoutePill route={route} />}
       width={WIDTH}
       onClose={onClose}

@@ -1,5 +1,5 @@
 import { listRoutes } from "@milkshed/domain/endpoints/routes";
-import { plural } from "@milkshed/domain/format";
+import { joinWithDots, plural } from "@milkshed/domain/format";
 import { formatDay } from "@milkshed/domain/time";
 import { type ReactElement, useState } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -10,7 +10,6 @@ import { SearchBox } from "@/components/office/SearchBox";
 import { usePageDay } from "@/hooks/usePageDay";
 import { usePageParams } from "@/hooks/usePageParams";
 import { usePagedServerData } from "@/hooks/useServerData";
-import { dotted } from "@/screens/hauler/dotted";
 import { routeColumns } from "./routeColumns";
 import { RoutePanel } from "./RoutePanel";
 import { RouteSheet } from "./RouteSheet";
@@ -34,7 +33,7 @@ export function RoutesScreen(): ReactElement {
   return (
     <OfficePage
       title="Routes"
-      subtitle={dotted(
+      subtitle={joinWithDots(
         formatDay(date, "long"),
         paged.first && plural(paged.first.total, "route"),
       )}

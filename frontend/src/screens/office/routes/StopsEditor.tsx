@@ -1,5 +1,5 @@
 import { getExpectedPounds } from "@milkshed/domain/endpoints/routes";
-import { formatLbs, plural } from "@milkshed/domain/format";
+import { formatLbs, joinWithDots, plural } from "@milkshed/domain/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Caption } from "@/components/Caption";
@@ -9,7 +9,6 @@ import { IconChip } from "@/components/IconChip";
 import { ListRow } from "@/components/ListRow";
 import { ProducerPicker } from "@/components/office/ProducerPicker";
 import { useServerData } from "@/hooks/useServerData";
-import { dotted } from "@/screens/hauler/dotted";
 import type { PlannedStop } from "./routeForm";
 
 interface StopsEditorProps {
@@ -57,7 +56,7 @@ export function StopsEditor({
       <FieldError message={error} />
       {stops.length > 0 && (
         <Caption>
-          {dotted(
+          {joinWithDots(
             plural(stops.length, "stop"),
             total > 0 && `about ${formatLbs(total)}`,
           )}
@@ -71,7 +70,7 @@ export function StopsEditor({
             key={producerId}
             leading={<IconChip text={String(index + 1)} />}
             title={name}
-            subtitle={dotted(
+            subtitle={joinWithDots(
               stop.producerNo,
               usual(producerId) > 0 &&
                 `usually ${formatLbs(usual(producerId))}`,

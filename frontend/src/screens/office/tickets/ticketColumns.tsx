@@ -46,7 +46,7 @@ export function ticketColumns(
     },
     {
       title: "Picked up",
-      width: 156,
+      width: 146,
       drop: 3,
       cell({ pickedAt }) {
         const day = dayOf(pickedAt, timeZone);

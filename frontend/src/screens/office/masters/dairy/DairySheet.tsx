@@ -1,7 +1,7 @@
 import { putDairy } from "@milkshed/domain/endpoints/masters";
 import { dairyInputSchema } from "@milkshed/domain/records/master-inputs";
-import { unsetDairy } from "@milkshed/domain/records/masters";
 import { distanceUnits, temperatureUnits } from "@milkshed/domain/units";
+import { unsetDairy } from "@milkshed/domain/unset-dairy";
 import { type ReactElement, useContext } from "react";
 import type { Choice } from "@/components/ChoiceList";
 import { FormField } from "@/components/FormField";

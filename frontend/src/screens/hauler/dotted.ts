@@ -1,6 +1,0 @@
-/** "6 stops · Riverside Plant", leaving out the parts that are missing. */
-export function dotted(
-  ...parts: (string | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(" · ");
-}
