@@ -26,6 +26,11 @@ export async function openFrontDoor(
     websocket: true,
     replyOptions: {
       getUpstream: ({ url }) => (isApi(url) ? apiUrl : bundlerUrl),
+      // The API builds invitation links from the Host header.
+      rewriteRequestHeaders: (request, headers) =>
+        isApi(request.url)
+          ? { ...headers, host: request.headers.host }
+          : headers,
     },
   });
   await door.listen({ host, port });

@@ -7,6 +7,7 @@ import { isUnusualWeight, type UsualWeight } from "./usual-weight";
 export const ticketFlagLabels = {
   voided: "Voided",
   changed_after_export: "Changed after export",
+  resubmitted: "Resubmitted",
   load_cancelled: "Load cancelled",
   repeat_pickup: "Picked up twice",
   sample_clash: "Vial used twice",

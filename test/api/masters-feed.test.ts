@@ -169,11 +169,14 @@ it("gives a hauler only the routes that are or were theirs, with their status", 
 
 it("gives a new phone today's farms with their charts first", async () => {
   const farm = await dairy.addFarm();
-  await dairy.addRoute("Valley", [farm]);
+  const hauler = await server.addUser("hauler");
+  const haulerId = hauler.user.id;
+  await dairy.addRoute("Valley", [farm], { haulerId });
   await dairy.addRoute("Next day", [await dairy.addFarm()], {
+    haulerId,
     date: plusDays(today(), 1),
   });
-  expect(await dairy.hauler.call(pullTodaysMasters, {})).toMatchObject({
+  expect(await hauler.call(pullTodaysMasters, {})).toMatchObject({
     routes: [{ name: "Valley" }],
     producers: [{ id: farm.id }],
     tanks: [farm.tank],

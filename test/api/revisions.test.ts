@@ -123,7 +123,7 @@ test("on a closed load a hauler may only resubmit a rejected ticket", async () =
 
   await revise(ticket, { reading: 69 });
   expect(await read(trip)).toMatchObject({
-    flags: [],
+    flags: ["flagged_tickets"],
     tickets: [{ lbs: 6900, reviewState: "new", rejectReason: null }],
   });
 });

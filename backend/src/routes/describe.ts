@@ -11,7 +11,7 @@ import { loads, shifts } from "../db/schema/hauling";
 import { plants, producers, routes, trucks } from "../db/schema/masters";
 import { workingCapacity } from "../loads/lock";
 import { readTankHistories } from "../tickets/tank-history";
-import { readProgress } from "./progress";
+import { readHeldStops, readProgress } from "./progress";
 
 /** The usual pounds of each farm that has any history, by its id. */
 export async function readExpectedLbs(
@@ -90,6 +90,7 @@ export async function describeRoutes(
     .orderBy(routes.name, routes.id);
 
   const { pickups, marks } = await readProgress(db, ids);
+  const heldStops = await readHeldStops(db);
   const worked = plans.map((plan) => ({
     plan,
     stops: stopsOf(plan, pickups, marks),
@@ -122,6 +123,10 @@ export async function describeRoutes(
       lbs: taken.reduce((sum, { lbs }) => sum + lbs, 0),
       pickedAt: taken.at(-1)?.pickedAt ?? null,
       expectedLbs: expected[stop.producerId] ?? null,
+      hasHeldTicket: heldStops.some(
+        ({ routeId, producerId }) =>
+          routeId === plan.id && producerId === stop.producerId,
+      ),
     }));
 
     // A route that the hauler is not on now will start with an empty truck.

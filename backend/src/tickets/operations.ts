@@ -84,7 +84,7 @@ async function create(
   });
 }
 
-async function change(
+async function updateTicket(
   work: Work,
   load: LockedLoad,
   before: TicketRow,
@@ -102,6 +102,9 @@ async function change(
   const lbs = before.voided ? 0 : before.lbs;
   const flags = mergeFlags(before.flags, {
     changed_after_export: before.reviewState === "exported" || undefined,
+    // Keeps the answer to a rejection out of the bulk approval of unflagged tickets.
+    resubmitted:
+      (before.reviewState === "rejected" && !byOffice(work)) || undefined,
   });
   const columns = entry
     ? await judgeTicket(
@@ -132,7 +135,7 @@ const ticketSubject: Subject<TicketInput, TicketEntry, TicketRow> = {
   kind: "ticket",
   inputSchema: ticketInputSchema,
   fieldsOf,
-  change,
+  change: updateTicket,
   lock: async ({ tx }, id) =>
     (
       await tx.select().from(tickets).where(eq(tickets.id, id)).for("update")

@@ -50,6 +50,8 @@ const stopProgressSchema = z.object({
   pickedAt: z.string().nullable(),
   expectedLbs: z.int().nullable(),
   skip: stopMarkSchema.nullable(),
+  /** A ticket for this stop is in the Held list, and does not count in `status` or `lbs`. */
+  hasHeldTicket: z.boolean(),
 });
 export type StopProgress = z.infer<typeof stopProgressSchema>;
 

@@ -23,7 +23,7 @@ export interface SubmitForm<Values extends FieldValues, Checked = Values> {
   /** Why the last try failed, unless a field shows it. */
   failure: string | null;
   /** Makes a field's return key move to the next field, or submit when there is none. */
-  returnKey: (next?: Path<Values>) => ReturnKey;
+  getReturnKeyProps: (next?: Path<Values>) => ReturnKey;
 }
 
 /** A form that validates with `resolver`, calls `send`, and shows a server error on the field that it names. */
@@ -65,7 +65,7 @@ export function useSubmitForm<
     return run(form.handleSubmit(sendChecked));
   }
 
-  function returnKey(next?: Path<Values>): ReturnKey {
+  function getReturnKeyProps(next?: Path<Values>): ReturnKey {
     if (!next) return { returnKeyType: "go", onSubmitEditing: submit };
     return {
       returnKeyType: "next",
@@ -74,5 +74,5 @@ export function useSubmitForm<
     };
   }
 
-  return { form, submit, busy: running, failure, returnKey };
+  return { form, submit, busy: running, failure, getReturnKeyProps };
 }

@@ -30,7 +30,7 @@ interface CallOptions {
   accessToken?: string;
 }
 
-function bodyOf(
+function encodeBody(
   { method }: Endpoint,
   body: unknown,
 ): { data?: unknown; type?: string } {
@@ -41,12 +41,12 @@ function bodyOf(
   return { data: body ?? {}, type: "application/json" };
 }
 
-function requestFor(
+function buildRequest(
   endpoint: Endpoint,
   { params, query, body }: Input,
   accessToken?: string,
 ): AxiosRequestConfig {
-  const { data, type } = bodyOf(endpoint, body);
+  const { data, type } = encodeBody(endpoint, body);
   return {
     method: endpoint.method,
     url: endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
@@ -62,7 +62,7 @@ function requestFor(
   };
 }
 
-function jsonIn({ data }: AxiosResponse): unknown {
+function parseJson({ data }: AxiosResponse): unknown {
   try {
     return JSON.parse(
       typeof data === "string" ? data : new TextDecoder().decode(data),
@@ -72,23 +72,23 @@ function jsonIn({ data }: AxiosResponse): unknown {
   }
 }
 
-function refusalIn(response: AxiosResponse): ServerError {
+function parseError(response: AxiosResponse): ServerError {
   const { status } = response;
-  const { data: body } = refusalSchema.safeParse(jsonIn(response));
+  const { data: body } = refusalSchema.safeParse(parseJson(response));
   // A proxy's 401 must not sign anyone out. A newer server may have rules that this app has no code for.
   if (body && (body.code in refusals || status === 422))
     return new ServerError(status, body);
   return createTransportError(status >= 500 ? "offline" : "bad_reply");
 }
 
-function replyIn(response: AxiosResponse, { reply }: Endpoint): unknown {
-  if (response.status !== 200) throw refusalIn(response);
+function parseResponse(response: AxiosResponse, { reply }: Endpoint): unknown {
+  if (response.status !== 200) throw parseError(response);
   if (reply === "csv") {
     if (!String(response.headers["content-type"]).startsWith("text/csv"))
       throw createTransportError("bad_reply");
     return new Uint8Array(response.data);
   }
-  const checked = reply.safeParse(jsonIn(response));
+  const checked = reply.safeParse(parseJson(response));
   if (!checked.success) throw createTransportError("bad_reply");
   return checked.data;
 }
@@ -102,7 +102,7 @@ export async function callEndpoint<E extends Endpoint>(
   const transfersFile = endpoint.reply === "csv" || endpoint.body === "csv";
   const response = await axios
     .request({
-      ...requestFor(endpoint, input as Input, accessToken),
+      ...buildRequest(endpoint, input as Input, accessToken),
       baseURL: serverUrl,
       timeout: transfersFile ? timeoutMs * FILE_TIMEOUT_FACTOR : timeoutMs,
       validateStatus: null,
@@ -112,5 +112,5 @@ export async function callEndpoint<E extends Endpoint>(
       const timedOut = axios.isAxiosError(error) && error.code === "ETIMEDOUT";
       throw createTransportError(timedOut ? "timeout" : "offline");
     });
-  return replyIn(response, endpoint) as ReplyOf<E>;
+  return parseResponse(response, endpoint) as ReplyOf<E>;
 }

@@ -13,6 +13,7 @@ import { useDairy } from "@/hooks/useDairy";
 const icons: Partial<Record<TicketFlag, IconName>> = {
   voided: "ban",
   changed_after_export: "swap-horizontal",
+  resubmitted: "arrow-redo",
   load_cancelled: "close-circle",
   repeat_pickup: "copy",
   sample_clash: "flask",

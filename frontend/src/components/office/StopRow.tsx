@@ -61,10 +61,15 @@ export function StopRow({ stop, number, action }: StopRowProps): ReactElement {
         !stop.planned && "Unplanned",
       )}
       trailing={
-        <View style={styles.trailing}>
-          <StatusPill {...stopLooks[stop.status]} />
-          {action}
-        </View>
+        // The milk of a held ticket is aboard, so the stop must not be moved or keyed in.
+        stop.hasHeldTicket ? (
+          <StatusPill label="Ticket held" tone="danger" />
+        ) : (
+          <View style={styles.trailing}>
+            <StatusPill {...stopLooks[stop.status]} />
+            {action}
+          </View>
+        )
       }
     />
   );

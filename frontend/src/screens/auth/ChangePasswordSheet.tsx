@@ -23,7 +23,7 @@ export function ChangePasswordSheet({
 
 function PasswordForm({ onClose }: { onClose: () => void }): ReactElement {
   const call = useCall();
-  const { form, submit, busy, failure, returnKey } = useServerForm(
+  const { form, submit, busy, failure, getReturnKeyProps } = useServerForm(
     changePassword.body,
     { currentPassword: "", password: "" },
     async (body) => {
@@ -51,13 +51,13 @@ function PasswordForm({ onClose }: { onClose: () => void }): ReactElement {
         name="currentPassword"
         {...passwordField}
         label="Current password"
-        {...returnKey("password")}
+        {...getReturnKeyProps("password")}
       />
       <FormField
         control={form.control}
         name="password"
         {...newPasswordField}
-        {...returnKey()}
+        {...getReturnKeyProps()}
       />
     </Sheet>
   );

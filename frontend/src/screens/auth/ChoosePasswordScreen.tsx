@@ -28,7 +28,7 @@ export function ChoosePasswordScreen({
 }: ChoosePasswordScreenProps): ReactElement {
   const { services, session } = useRuntime();
   const navigation = useNavigation();
-  const { form, submit, busy, failure, returnKey } = useServerForm(
+  const { form, submit, busy, failure, getReturnKeyProps } = useServerForm(
     redeemCode.body,
     { email, code: "", password: "" },
     async (body) => {
@@ -54,7 +54,7 @@ export function ChoosePasswordScreen({
         control={form.control}
         name="email"
         {...emailField}
-        {...returnKey("code")}
+        {...getReturnKeyProps("code")}
       />
       <FormField
         control={form.control}
@@ -63,13 +63,13 @@ export function ChoosePasswordScreen({
         icon="key-outline"
         keyboardType="number-pad"
         autoComplete="one-time-code"
-        {...returnKey("password")}
+        {...getReturnKeyProps("password")}
       />
       <FormField
         control={form.control}
         name="password"
         {...newPasswordField}
-        {...returnKey()}
+        {...getReturnKeyProps()}
       />
       {failure ? <Notice tone="danger" title={failure} /> : null}
       <ActionButton label="Save and sign in" busy={busy} onPress={submit} />

@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({
   onMailed,
 }: ForgotPasswordScreenProps): ReactElement {
   const { server } = useRuntime().services;
-  const { form, submit, busy, failure, returnKey } = useServerForm(
+  const { form, submit, busy, failure, getReturnKeyProps } = useServerForm(
     requestCode.body,
     { email },
     async (body) => {
@@ -36,7 +36,7 @@ export function ForgotPasswordScreen({
         control={form.control}
         name="email"
         {...emailField}
-        {...returnKey()}
+        {...getReturnKeyProps()}
       />
       {failure ? <Notice tone="danger" title={failure} /> : null}
       <ActionButton label="Send code" busy={busy} onPress={submit} />

@@ -35,7 +35,7 @@ function preloadApp(): void {
 export function SignInScreen({ onLeave }: SignInScreenProps): ReactElement {
   const { session } = useRuntime();
   const expired = useStore(session.store, (state) => state.expired);
-  const { form, submit, busy, failure, returnKey } = useSubmitForm(
+  const { form, submit, busy, failure, getReturnKeyProps } = useSubmitForm(
     validateCredentials,
     { email: "", password: "" },
     ({ email, password }) => session.signIn(email, password),
@@ -66,13 +66,13 @@ export function SignInScreen({ onLeave }: SignInScreenProps): ReactElement {
         name="email"
         {...emailField}
         onFocus={preloadApp}
-        {...returnKey("password")}
+        {...getReturnKeyProps("password")}
       />
       <FormField
         control={form.control}
         name="password"
         {...passwordField}
-        {...returnKey()}
+        {...getReturnKeyProps()}
       />
       {failure ? <Notice tone="danger" title={failure} /> : null}
       <ActionButton label="Sign in" busy={busy} onPress={submit} />

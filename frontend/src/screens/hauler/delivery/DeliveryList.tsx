@@ -46,7 +46,7 @@ export function DeliveryList({
                 </Txt>
                 {correctable && (
                   <Txt variant="label" tone="link" align="right">
-                    Correct
+                    Edit
                   </Txt>
                 )}
               </>

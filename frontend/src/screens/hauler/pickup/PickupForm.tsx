@@ -14,8 +14,8 @@ import { useSampleCheck } from "@/forms/ticket/useSampleCheck";
 import { useTicketForm } from "@/forms/ticket/useTicketForm";
 import { WeightFields } from "@/forms/ticket/WeightFields";
 import { useHaul, useHauler } from "@/hooks/useHauler";
-import { usualOf } from "./doubts";
-import { DoubtSheet } from "./DoubtSheet";
+import { getUsualWeight } from "./pickupWarnings";
+import { WarningSheet } from "./WarningSheet";
 import { DraftNotice } from "./DraftNotice";
 import { FarmCard } from "./FarmCard";
 import { MoreSheet } from "./MoreSheet";
@@ -120,7 +120,7 @@ export function PickupForm({
         facts={facts}
         atTank={!before}
         autoFocus={pickup.text.reading === ""}
-        usual={usualOf(haul, tank, before)}
+        usual={getUsualWeight(haul, tank, before)}
         wasLbs={before?.lbs}
         truck={{
           capacityLbs: load.capacityLbs,
@@ -168,10 +168,10 @@ export function PickupForm({
           onClose={closeSheet}
         />
       )}
-      <DoubtSheet
-        doubts={saver.doubts}
-        onSave={saver.confirmDoubts}
-        onClose={saver.dismissDoubts}
+      <WarningSheet
+        warnings={saver.warnings}
+        onSave={saver.confirmWarnings}
+        onClose={saver.dismissWarnings}
       />
     </Screen>
   );

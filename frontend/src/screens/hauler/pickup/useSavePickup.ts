@@ -6,7 +6,7 @@ import type { SampleCheck } from "@/forms/ticket/useSampleCheck";
 import type { TicketForm } from "@/forms/ticket/useTicketForm";
 import { useHauler } from "@/hooks/useHauler";
 import { useRuntime } from "@/hooks/useRuntime";
-import { type Doubt, doubtsAbout } from "./doubts";
+import { type Warning, listPickupWarnings } from "./pickupWarnings";
 import type { ReadyPickup } from "./openPickup";
 import { draftKey } from "./pickupDraft";
 import { pickupOperations } from "./pickupOperations";
@@ -24,10 +24,10 @@ interface SavePickup {
   saveTicket: () => Promise<void>;
   /** The error message of the last failed attempt. */
   saveError: string | null;
-  /** Warnings that hold up the save until `confirmDoubts` or `dismissDoubts` is called. */
-  doubts: Doubt[];
-  confirmDoubts: () => Promise<void>;
-  dismissDoubts: () => void;
+  /** Warnings that hold up the save until `confirmWarnings` or `dismissWarnings` is called. */
+  warnings: Warning[];
+  confirmWarnings: () => Promise<void>;
+  dismissWarnings: () => void;
 }
 
 /** Validates the form and records it once. It never waits on the network or on GPS. */
@@ -43,14 +43,14 @@ export function useSavePickup({
   const { stopAutosave } = useDraftAutosave(pickup, form);
   const { id, producer, tank, chart, before } = pickup;
   const [saveError, setSaveError] = useState<string | null>(null);
-  const [doubts, setDoubts] = useState<Doubt[]>([]);
+  const [warnings, setWarnings] = useState<Warning[]>([]);
   const confirmedTitles = useRef(new Set<string>());
   // A ref, because state would re-render the whole form before the write starts.
   const status = useRef<"editing" | "saving" | "saved">("editing");
 
-  function findUnconfirmedDoubts(reading: number, at: string): Doubt[] {
+  function findUnconfirmedWarnings(reading: number, at: string): Warning[] {
     const candidate = { tank, chart: chart.rows, reading, before, at };
-    return doubtsAbout(hauler.haul.getState(), candidate).filter(
+    return listPickupWarnings(hauler.haul.getState(), candidate).filter(
       ({ title }) => !confirmedTitles.current.has(title),
     );
   }
@@ -63,8 +63,8 @@ export function useSavePickup({
     if (sampleConflict) return;
     Keyboard.dismiss();
     const at = new Date(services.now()).toISOString();
-    const unconfirmedDoubts = findUnconfirmedDoubts(measured.reading, at);
-    if (unconfirmedDoubts.length > 0) return setDoubts(unconfirmedDoubts);
+    const unconfirmedWarnings = findUnconfirmedWarnings(measured.reading, at);
+    if (unconfirmedWarnings.length > 0) return setWarnings(unconfirmedWarnings);
 
     const entry = {
       ...measured,
@@ -101,17 +101,17 @@ export function useSavePickup({
     if (status.current === "saving") status.current = "editing";
   }
 
-  function confirmDoubts(): Promise<void> {
-    for (const { title } of doubts) confirmedTitles.current.add(title);
-    setDoubts([]);
+  function confirmWarnings(): Promise<void> {
+    for (const { title } of warnings) confirmedTitles.current.add(title);
+    setWarnings([]);
     return saveTicket();
   }
 
   return {
     saveTicket,
     saveError,
-    doubts,
-    confirmDoubts,
-    dismissDoubts: () => setDoubts([]),
+    warnings,
+    confirmWarnings,
+    dismissWarnings: () => setWarnings([]),
   };
 }

@@ -131,7 +131,7 @@ export function PaperLoadSheet({
           name="startOdo"
           label="Starting odometer"
           keyboardType="number-pad"
-          {...state.returnKey()}
+          {...state.getReturnKeyProps()}
         />
       </FieldRow>
     </FormSheet>

@@ -24,7 +24,7 @@ import { useDairy } from "@/hooks/useDairy";
 import { themedStyles, usePalette, useThemeName } from "@/hooks/useTheme";
 import { drawCounties } from "./counties";
 import { drawJourney, drawPlants } from "./places";
-import { createTruckLayer, isPlaced, type TruckLayer } from "./trucks";
+import { createTruckLayer, hasPosition, type TruckLayer } from "./trucks";
 import { useLeaflet } from "./useLeaflet";
 import { useMapView } from "./useMapView";
 
@@ -65,14 +65,14 @@ export default function FleetMap({
   const truckLayer = useRef<TruckLayer>(null);
   const tileUrl = settings?.tileUrl;
 
-  const trucks = useMemo(() => haulers.filter(isPlaced), [haulers]);
+  const trucks = useMemo(() => haulers.filter(hasPosition), [haulers]);
   const openPlants = useMemo(
     () => plants?.filter(({ active }) => active) ?? [],
     [plants],
   );
   const view = useMapView(map, {
     points: useMemo(() => [...trucks, ...openPlants], [trucks, openPlants]),
-    truck: selected && isPlaced(selected) ? selected : undefined,
+    truck: selected && hasPosition(selected) ? selected : undefined,
     farms: journey?.route?.farms,
     coveredRight,
   });

@@ -11,18 +11,18 @@ import { type Palette, tones } from "@/constants/palette";
 import { fleetLooks, nameOf, shortCode } from "../fleetWords";
 import { above, iconOf, textElement } from "./parts";
 
-type Placed = FleetHauler & Point;
+type PositionedHauler = FleetHauler & Point;
 
 /** With more in view than this, numbers cannot be read and would slow the map, so trucks are dots on a canvas. */
 const MOST_BADGES = 120;
 const GLIDE = { duration: 700, easing: "ease-in-out" };
 
 export interface TruckLayer {
-  show(trucks: Placed[], selectedId: string | undefined): void;
+  show(trucks: PositionedHauler[], selectedId: string | undefined): void;
   remove(): void;
 }
 
-export function isPlaced(hauler: FleetHauler): hauler is Placed {
+export function hasPosition(hauler: FleetHauler): hauler is PositionedHauler {
   return hauler.lat !== null && hauler.lng !== null;
 }
 
@@ -42,16 +42,16 @@ export function createTruckLayer(
     string,
     { look: string; mark: Marker | CircleMarker }
   >();
-  let trucks: Placed[] = [];
+  let trucks: PositionedHauler[] = [];
   let selectedId: string | undefined;
   let isMapMoving = false;
 
-  const colorOf = ({ status }: Placed): string =>
+  const colorOf = ({ status }: PositionedHauler): string =>
     colors[tones[fleetLooks[status].tone].ink];
-  const labelOf = (truck: Placed): string =>
+  const labelOf = (truck: PositionedHauler): string =>
     `${nameOf(truck)} · ${fleetLooks[truck.status].label}`;
 
-  function badge(truck: Placed, selected: boolean): Marker {
+  function badge(truck: PositionedHauler, selected: boolean): Marker {
     const face = textElement(shortCode(truck.truckCode), "truck");
     face.classList.toggle("selected", selected);
     face.style.setProperty("--status", colorOf(truck));
@@ -66,7 +66,7 @@ export function createTruckLayer(
     });
   }
 
-  function dot(truck: Placed): CircleMarker {
+  function dot(truck: PositionedHauler): CircleMarker {
     return circleMarker(truck, {
       radius: 5,
       weight: 1.5,
@@ -76,7 +76,7 @@ export function createTruckLayer(
     });
   }
 
-  function drawTruck(truck: Placed, crowded: boolean): void {
+  function drawTruck(truck: PositionedHauler, crowded: boolean): void {
     const selected = truck.shiftId === selectedId;
     const asDot = crowded && !selected;
     const look = [

@@ -44,7 +44,7 @@ export function DairySheet({ onClose }: { onClose: () => void }): ReactElement {
         name="name"
         label="Name"
         autoFocus
-        {...state.returnKey()}
+        {...state.getReturnKeyProps()}
       />
       <FormPicker
         control={control}

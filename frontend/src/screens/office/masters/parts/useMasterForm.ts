@@ -92,7 +92,7 @@ export function useMasterForm<
       name,
       control: form.control,
       autoComplete: "off",
-      ...state.returnKey(next),
+      ...state.getReturnKeyProps(next),
     }),
   };
 }

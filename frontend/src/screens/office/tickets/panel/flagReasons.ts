@@ -17,7 +17,7 @@ interface Reason {
   body?: string;
 }
 
-function weightReason({
+function describeUnusualWeight({
   tankLbs,
   tank,
 }: Pick<TicketDetail, "tankLbs" | "tank">): Partial<Reason> {
@@ -61,6 +61,15 @@ const reasons: Record<
     body: editReason ?? undefined,
   }),
   changed_after_export: (ticket) => ({ body: correctionReason(ticket) }),
+  resubmitted({ history }) {
+    const reason = history
+      .filter(({ action }) => action === "rejected")
+      .at(-1)?.reason;
+    return {
+      title: "Resubmitted by the hauler",
+      body: reason ? `It was rejected with: “${reason}”` : undefined,
+    };
+  },
   load_cancelled: ({ load }) => ({
     title: "Its load was cancelled",
     body: load.cancelReason ?? undefined,
@@ -78,7 +87,7 @@ const reasons: Record<
   sample_clash: () => ({
     body: "Another ticket came with the same sample code, so the lab’s result may be another farm’s.",
   }),
-  unusual_weight: weightReason,
+  unusual_weight: describeUnusualWeight,
   pounds_differ: ({ lbs }) => ({
     body: `The ticket came with other pounds. Its chart gives ${formatLbs(lbs)}.`,
   }),

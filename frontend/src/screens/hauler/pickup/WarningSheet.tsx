@@ -2,30 +2,30 @@ import type { ReactElement } from "react";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { Notice } from "@/components/Notice";
 import { Txt } from "@/components/Txt";
-import type { Doubt } from "./doubts";
+import type { Warning } from "./pickupWarnings";
 
-interface DoubtSheetProps {
-  doubts: Doubt[];
+interface WarningSheetProps {
+  warnings: Warning[];
   onSave: () => void;
   onClose: () => void;
 }
 
-export function DoubtSheet({
-  doubts,
+export function WarningSheet({
+  warnings,
   onSave,
   onClose,
-}: DoubtSheetProps): ReactElement {
+}: WarningSheetProps): ReactElement {
   return (
     <ConfirmSheet
-      visible={doubts.length > 0}
+      visible={warnings.length > 0}
       title="Is this right?"
       confirmLabel="Save anyway"
       cancelLabel="Go back and check"
       onConfirm={onSave}
       onClose={onClose}
     >
-      {doubts.map((doubt) => (
-        <Notice key={doubt.title} tone="warn" {...doubt} />
+      {warnings.map((warning) => (
+        <Notice key={warning.title} tone="warn" {...warning} />
       ))}
       <Txt tone="soft">If you save, the ticket is flagged for the office.</Txt>
     </ConfirmSheet>

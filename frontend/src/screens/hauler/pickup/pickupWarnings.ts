@@ -13,12 +13,12 @@ import type { HaulView } from "@/sync/views";
 import { takenAt } from "./visit";
 
 /** Something about a valid ticket that is worth a second look before it is saved. */
-export interface Doubt {
+export interface Warning {
   title: string;
   body: string;
 }
 
-interface Doubted {
+interface Warninged {
   tank: Tank;
   chart: readonly ChartRow[];
   reading: number;
@@ -27,7 +27,7 @@ interface Doubted {
 }
 
 /** The tank's usual weight, leaving out the ticket that is being corrected. */
-export function usualOf(
+export function getUsualWeight(
   haul: HaulView,
   tank: Tank,
   before: Ticket | null,
@@ -37,12 +37,12 @@ export function usualOf(
   return usualWeight(recentLbs.filter((_, index) => index !== own));
 }
 
-function weightDoubt(
+function weightWarning(
   haul: HaulView,
-  { tank, chart, reading, before }: Doubted,
-): Doubt | null {
+  { tank, chart, reading, before }: Warninged,
+): Warning | null {
   const lbs = poundsAt(chart, reading);
-  const usual = usualOf(haul, tank, before);
+  const usual = getUsualWeight(haul, tank, before);
   if (lbs === null || !isUnusualWeight(lbs, usual, tank.maxLbs)) return null;
   const limit =
     tank.maxLbs !== null &&
@@ -54,10 +54,10 @@ function weightDoubt(
   };
 }
 
-function repeatDoubt(
+function repeatWarning(
   haul: HaulView,
-  { tank, before, at }: Doubted,
-): Doubt | null {
+  { tank, before, at }: Warninged,
+): Warning | null {
   const earlier = takenAt(haul, tank.id, before?.pickedAt ?? at, before?.id);
   if (earlier === null) return null;
   return {
@@ -67,11 +67,16 @@ function repeatDoubt(
 }
 
 /** A correction is asked only about what it changes, since the rest was asked the first time. */
-export function doubtsAbout(haul: HaulView, doubted: Doubted): Doubt[] {
-  const { before, tank, reading } = doubted;
+export function listPickupWarnings(
+  haul: HaulView,
+  warninged: Warninged,
+): Warning[] {
+  const { before, tank, reading } = warninged;
   const sameTank = before?.tankId === tank.id;
   return [
-    sameTank && before.reading === reading ? null : weightDoubt(haul, doubted),
-    sameTank ? null : repeatDoubt(haul, doubted),
-  ].filter((doubt) => doubt !== null);
+    sameTank && before.reading === reading
+      ? null
+      : weightWarning(haul, warninged),
+    sameTank ? null : repeatWarning(haul, warninged),
+  ].filter((warning) => warning !== null);
 }
