@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { App } from "@/App";
 import { useAppFonts } from "@/hooks/useAppFonts";
-import { FixedTheme } from "@/hooks/useTheme";
+import { ThemeContext } from "@/hooks/useTheme";
 import type { Runtime } from "@/runtime/runtime";
 import { DevControls } from "./DevControls";
 
@@ -12,9 +12,9 @@ export function DevFrame({ runtime }: { runtime: Runtime }): ReactElement {
   const fontsReady = useAppFonts();
   return (
     <SafeAreaProvider>
-      <FixedTheme value="night">
+      <ThemeContext value="night">
         {fontsReady && <DevControls runtime={runtime} />}
-      </FixedTheme>
+      </ThemeContext>
       <View style={styles.app}>
         <App runtime={runtime} />
       </View>

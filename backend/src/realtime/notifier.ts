@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Database } from "../db/database";
 import { CHANNEL, type Notice, toPayloads } from "./notices";
 
-const GATHER_MS = 5;
+const GATHER_MS = 25;
 const RETRY_MS = 500;
 
 export interface Notifier {

@@ -109,7 +109,13 @@ export async function describeRoutes(
     .from(producers)
     .where(among(producers.id, producerIds));
   const farms = new Map(farmRows.map((farm) => [farm.id, farm]));
-  const expected = await readExpectedLbs(db, producerIds);
+  const expected = await readExpectedLbs(
+    db,
+    worked
+      .flatMap(({ stops }) => stops)
+      .filter(({ status }) => status === "pending")
+      .map(({ producerId }) => producerId),
+  );
   const trucksInUse = await readTrucksInUse(
     db,
     plans.map(({ haulerId }) => haulerId),
@@ -122,7 +128,8 @@ export async function describeRoutes(
       producerNo: farms.get(stop.producerId)?.producerNo ?? "",
       lbs: taken.reduce((sum, { lbs }) => sum + lbs, 0),
       pickedAt: taken.at(-1)?.pickedAt ?? null,
-      expectedLbs: expected[stop.producerId] ?? null,
+      expectedLbs:
+        stop.status === "pending" ? (expected[stop.producerId] ?? null) : null,
       hasHeldTicket: heldStops.some(
         ({ routeId, producerId }) =>
           routeId === plan.id && producerId === stop.producerId,

@@ -48,6 +48,7 @@ const stopProgressSchema = z.object({
   /** The pounds picked up so far, and when the last was. */
   lbs: z.int(),
   pickedAt: z.string().nullable(),
+  /** The usual pounds of a pending stop. Null for any other stop, or with no history. */
   expectedLbs: z.int().nullable(),
   skip: stopMarkSchema.nullable(),
   /** A ticket for this stop is in the Held list, and does not count in `status` or `lbs`. */

@@ -1,9 +1,12 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Txt, type TxtProps } from "@/components/Txt";
 
 /** The upper-case heading of a section. */
-export function Caption({ style, ...text }: TxtProps): ReactElement {
+export const Caption = memo(function Caption({
+  style,
+  ...text
+}: TxtProps): ReactElement {
   return (
     <Txt
       role="heading"
@@ -14,7 +17,7 @@ export function Caption({ style, ...text }: TxtProps): ReactElement {
       style={[styles.caption, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   caption: { textTransform: "uppercase", letterSpacing: 0.6 },

@@ -14,7 +14,7 @@ import { Screen } from "@/components/Screen";
 import { radius } from "@/constants/metrics";
 import { useCameraAccess } from "@/hooks/useCameraAccess";
 import { useHauler } from "@/hooks/useHauler";
-import { FixedTheme, themedStyles } from "@/hooks/useTheme";
+import { ThemeContext, themedStyles } from "@/hooks/useTheme";
 
 interface CodeReaderProps {
   visible: boolean;
@@ -35,9 +35,9 @@ export function CodeReader({
   return (
     <Overlay label={reader.title} onClose={reader.onClose}>
       <StatusBar style="light" />
-      <FixedTheme value="night">
+      <ThemeContext value="night">
         <OpenReader {...reader} />
-      </FixedTheme>
+      </ThemeContext>
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { ColorName, Tone } from "@/constants/palette";
 import { usePalette } from "@/hooks/useTheme";
 
@@ -23,11 +23,11 @@ interface IconProps {
 }
 
 /** Decoration: screen readers get the words beside it instead. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   tone = "ink",
 }: IconProps): ReactElement {
   const colors = usePalette();
   return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/Icon";
 import { Txt } from "@/components/Txt";
@@ -14,7 +14,7 @@ interface IconChipProps {
   size?: number;
 }
 
-export function IconChip({
+export const IconChip = memo(function IconChip({
   icon,
   text,
   tone = "brand",
@@ -49,7 +49,7 @@ export function IconChip({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { IconName } from "@/components/Icon";
 import { IconChip } from "@/components/IconChip";
@@ -19,7 +19,7 @@ interface StatTileProps {
 }
 
 /** One figure. Tiles in a row share its width equally. */
-export function StatTile({
+export const StatTile = memo(function StatTile({
   value,
   label,
   tone = "brand",
@@ -64,7 +64,7 @@ export function StatTile({
       </Txt>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: "row", alignItems: "center" },

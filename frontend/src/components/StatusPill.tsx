@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/Icon";
 import { Txt } from "@/components/Txt";
@@ -12,7 +12,7 @@ export interface StatusPillProps {
   icon?: IconName;
 }
 
-export function StatusPill({
+export const StatusPill = memo(function StatusPill({
   label,
   tone = "neutral",
   icon,
@@ -34,7 +34,7 @@ export function StatusPill({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the pill as small as its words, whether its parent is a row or a column.

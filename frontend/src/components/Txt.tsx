@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/palette";
 import {
@@ -24,7 +24,7 @@ const headingLevels: Partial<Record<TextVariant, number>> = {
 };
 const numberVariants: TextVariant[] = ["display", "figure", "stat"];
 
-export function Txt({
+export const Txt = memo(function Txt({
   variant = "body",
   tone = "ink",
   align,
@@ -51,7 +51,7 @@ export function Txt({
       ]}
     />
   );
-}
+});
 
 // In a browser, StyleSheet styles compile to shared CSS classes. Plain objects are inlined on every node.
 const variantStyles = {

@@ -6,8 +6,8 @@ import { palette, type Palette, type ThemeName } from "@/constants/palette";
 import { useDensity } from "@/hooks/useDensity";
 import { usePreferences } from "@/stores/preferences";
 
-/** Holds what is inside it to one theme, as the scanner is always dark. */
-export const FixedTheme = createContext<ThemeName | null>(null);
+/** Nearly every component reads the theme, and a context costs far less per render than a store subscription. */
+export const ThemeContext = createContext<ThemeName>("day");
 
 // `useColorScheme` asks the browser on each render, and Chromium then skips the event for a change it has already told of.
 const useDeviceIsDark = create<boolean>((set) => {
@@ -18,10 +18,14 @@ const useDeviceIsDark = create<boolean>((set) => {
 });
 
 /** Follows the device unless Settings says otherwise. */
-export function useThemeName(): ThemeName {
+export function usePreferredTheme(): ThemeName {
   const device = useDeviceIsDark() ? "night" : "day";
   const chosen = usePreferences((preferences) => preferences.theme);
-  return useContext(FixedTheme) ?? (chosen === "system" ? device : chosen);
+  return chosen === "system" ? device : chosen;
+}
+
+export function useThemeName(): ThemeName {
+  return useContext(ThemeContext);
 }
 
 export function usePalette(): Palette {
