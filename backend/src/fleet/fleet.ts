@@ -6,7 +6,6 @@ import { getUndeliveredLbs } from "@milkshed/domain/loads";
 import { dayOf, spanOf } from "@milkshed/domain/time";
 import { fleetStatusOf } from "@milkshed/domain/tracking/fleet-status";
 import { and, eq, gte, isNull, lt, not, sum } from "drizzle-orm";
-import { oneOf } from "../db/columns";
 import { only, type Queryable } from "../db/database";
 import { users } from "../db/schema/accounts";
 import { markers } from "../db/schema/fleet";
@@ -15,15 +14,10 @@ import { trucks } from "../db/schema/masters";
 import { operations } from "../db/schema/operations";
 import { tickets } from "../db/schema/tickets";
 import { awaitsOffice } from "../held/list";
+import { loadUnderway } from "../loads/underway";
 import { readDairy } from "../masters/dairy";
 import { awaitsReview, isFlagged } from "../review/filter";
 import { positionOf } from "./pings";
-
-/** Joins a shift to its one load with milk aboard. */
-export const loadUnderway = and(
-  eq(loads.shiftId, shifts.id),
-  oneOf(loads.status, ["open", "delivering"]),
-);
 
 const nowhere = { lat: null, lng: null, at: null };
 

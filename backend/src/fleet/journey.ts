@@ -12,7 +12,7 @@ import { producers, routes } from "../db/schema/masters";
 import { tickets } from "../db/schema/tickets";
 import { readDairy } from "../masters/dairy";
 import { readProgress } from "../routes/progress";
-import { loadUnderway } from "./fleet";
+import { loadUnderway } from "../loads/underway";
 
 /** An hour of driving. */
 const RECENT_PINGS = 120;

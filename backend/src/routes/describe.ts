@@ -2,7 +2,7 @@ import type { RouteProgress } from "@milkshed/domain/endpoints/routes";
 import { roomFor } from "@milkshed/domain/loads";
 import { routeStatusOf, stopsOf } from "@milkshed/domain/stops";
 import { expectedLbs, firstOverflow } from "@milkshed/domain/usual-weight";
-import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, isNull, ne, sql } from "drizzle-orm";
 import { groupBy } from "es-toolkit";
 import { among } from "../db/columns";
 import type { Queryable } from "../db/database";
@@ -10,6 +10,7 @@ import { users } from "../db/schema/accounts";
 import { loads, shifts } from "../db/schema/hauling";
 import { plants, producers, routes, trucks } from "../db/schema/masters";
 import { workingCapacity } from "../loads/lock";
+import { loadUnderway } from "../loads/underway";
 import { readTankHistories } from "../tickets/tank-history";
 import { readHeldStops, readProgress } from "./progress";
 
@@ -54,10 +55,7 @@ async function readTrucksInUse(
     })
     .from(shifts)
     .innerJoin(trucks, eq(trucks.id, shifts.truckId))
-    .leftJoin(
-      loads,
-      and(eq(loads.shiftId, shifts.id), sql`${loads.status} = 'open'`),
-    )
+    .leftJoin(loads, and(loadUnderway, ne(loads.status, "delivering")))
     .where(
       and(
         among(shifts.haulerId, haulerIds),
