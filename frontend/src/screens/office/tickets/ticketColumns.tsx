@@ -38,7 +38,7 @@ export function ticketColumns(
   return [
     {
       title: "Producer",
-      width: 150,
+      width: 172,
       grow: 2,
       cell: (ticket) => (
         <TitleCell title={ticket.producerName} subtitle={ticket.producerNo} />
